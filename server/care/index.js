@@ -1,0 +1,1 @@
+export const createCareArea = () => ({ routes: [] });

@@ -1,0 +1,3 @@
+export * from './events.js';
+export * from './hub.js';
+export * from './socket.js';

@@ -1,0 +1,6 @@
+import { mkdir } from 'node:fs/promises';
+
+export const createMediaStore = async directory => {
+  await mkdir(directory, { recursive: true });
+  return { directory };
+};

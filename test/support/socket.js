@@ -1,0 +1,27 @@
+import { once } from 'node:events';
+
+import isMatch from 'lodash/isMatch.js';
+import WebSocket from 'ws';
+
+import { waitUntil } from './server.js';
+
+/** Opens the socket of a signed-in HTTP client and collects the frames that it receives. */
+export const openTestSocket = async ({ baseUrl, accessToken }) => {
+  const socket = new WebSocket(`${baseUrl.replace('http', 'ws')}/ws?token=${accessToken}`);
+  const frames = [];
+  let closeCode;
+  socket.on('message', data => frames.push(JSON.parse(data)));
+  socket.on('close', code => {
+    closeCode = code;
+  });
+  await once(socket, 'open');
+  return {
+    socket,
+    frames,
+    send: frame => socket.send(JSON.stringify(frame)),
+    /** Resolves to the first frame that has every property of `expected`. */
+    waitForFrame: expected => waitUntil(() => frames.find(frame => isMatch(frame, expected))),
+    waitForCloseCode: () => waitUntil(() => closeCode),
+    close: () => socket.close(),
+  };
+};
