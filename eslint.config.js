@@ -57,6 +57,8 @@ const PHONE_GLOBALS = [
   'setTimeout',
 ];
 
+const setGlobals = (names, access) => Object.fromEntries(names.map(name => [name, access]));
+
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
@@ -103,12 +105,15 @@ export default [
     },
   },
   {
-    files: ['index.js', 'src/**'],
-    languageOptions: { globals: Object.fromEntries(PHONE_GLOBALS.map(name => [name, 'readonly'])) },
+    files: ['index.js', 'src/**', 'domain/**'],
+    languageOptions: {
+      globals: setGlobals(Object.keys({ ...globals.browser, ...globals.node }), 'off'),
+    },
+    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
   },
   {
-    files: ['index.js', 'src/**', 'domain/**'],
-    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+    files: ['index.js', 'src/**'],
+    languageOptions: { globals: setGlobals(PHONE_GLOBALS, 'readonly') },
   },
   {
     files: ['server/**', 'dev/**', 'test/**', 'bench/**', 'scripts/**', '*.config.{js,cjs}'],

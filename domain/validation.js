@@ -9,7 +9,9 @@ const SUPPORTED_YEAR_PATTERN = /^(19|20|21)\d\d-/;
 // With the u flag, this range matches only unpaired surrogates.
 const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/u;
 
-const isDate = value =>
+export const isTime = value => /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
+
+export const isDate = value =>
   SUPPORTED_YEAR_PATTERN.test(value) && addFormats.get('date').validate(value);
 
 const isInstant = value =>
@@ -22,7 +24,7 @@ const FORMATS = {
   'uuid-list': value => value.split(',').every(id => UUID_PATTERN.test(id)),
   date: isDate,
   'date-time': isInstant,
-  'wall-time': /^([01]\d|2[0-3]):[0-5]\d$/,
+  'wall-time': isTime,
   timezone: isTimezone,
   email: addFormats.get('email'),
   phone: /^\+?[\d ().-]{3,30}$/,
@@ -59,7 +61,7 @@ const toFieldError = ({ instancePath, keyword, params, message }) => {
   const problem = keyword === 'required' ? 'is required' : message;
   return {
     field: path[0],
-    rule: keyword === 'format' ? params.format : keyword,
+    rule: params.format ?? params.type ?? keyword,
     limit: params.limit,
     message: `${path.join('.') || 'body'} ${problem}`,
   };

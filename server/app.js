@@ -1,18 +1,22 @@
 import { createAccountsArea } from './accounts/index.js';
 import { createAttendanceArea } from './attendance/index.js';
 import { createCareArea } from './care/index.js';
+import { createMedicationArea } from './care/medication/index.js';
 import { createChatArea } from './chat/index.js';
 import { createHttpServer, registerErrorHandlers, registerRoutes } from './http/index.js';
 import { startJobRunner } from './jobs/index.js';
 import { createLiveHub, registerSocket } from './live/index.js';
 import { mailTasks } from './mail/index.js';
 import { createSchedulingArea } from './scheduling/index.js';
+import { createRotaToolsArea } from './scheduling/tools/index.js';
 import { createSuppliesArea } from './supplies/index.js';
 
 const AREA_FACTORIES = [
   createSchedulingArea,
+  createRotaToolsArea,
   createAttendanceArea,
   createCareArea,
+  createMedicationArea,
   createSuppliesArea,
   createChatArea,
 ];

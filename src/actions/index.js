@@ -1,0 +1,3 @@
+export * from './queue.js';
+export * from './requests.js';
+export * from './session.js';

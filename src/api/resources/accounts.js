@@ -1,0 +1,5 @@
+export const accountResources = [
+  { name: 'facilities' },
+  { name: 'users' },
+  { name: 'departments' },
+];

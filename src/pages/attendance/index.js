@@ -1,0 +1,3 @@
+export const ClockButton = () => null;
+export const AttendanceNotices = () => null;
+export const attendancePages = {};

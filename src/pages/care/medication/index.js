@@ -1,0 +1,3 @@
+export const DosesDueTile = () => null;
+export const MarTab = () => null;
+export const medicationPages = {};

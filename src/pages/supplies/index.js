@@ -1,0 +1,2 @@
+export const LowStockTile = () => null;
+export const supplyPages = {};

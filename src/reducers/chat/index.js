@@ -1,0 +1,2 @@
+export const savedChatSlices = [];
+export const unsavedChatSlices = [];

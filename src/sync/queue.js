@@ -1,0 +1,89 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { storeResponse } from '../actions/index.js';
+import {
+  appForegrounded,
+  appStarted,
+  networkChanged,
+  queueItemRejected,
+  queueItemRemoved,
+  queueItemSaved,
+  signedIn,
+  socketOpened,
+  syncRequested,
+} from '../reducers/index.js';
+import { selectAccountId, selectQueueItems } from '../selectors/index.js';
+import { coalesceCalls, getBackoffMs } from '../utilities/index.js';
+
+const REFUSAL_STATUSES = [403, 404, 413, 422];
+
+// A failure blocks the later items that share one of these scopes with the failed item.
+const getScopes = ({ serverUrl, accountId, dependencyKey }) => ({
+  server: serverUrl,
+  account: accountId,
+  dependency: `${accountId} ${dependencyKey}`,
+});
+
+/** Sends the queue, oldest first, each item as its author. */
+export const startQueue = ({ dispatch, getState, listen, api }) => {
+  let failureCount = 0;
+  let retryTimer;
+  let isStopped = false;
+
+  const listUnsentItems = () =>
+    selectQueueItems(getState()).filter(item => item.status !== 'conflict');
+
+  /** Resolves to the scope that a failure blocks, or to null when the item is settled. */
+  const sendItem = async item => {
+    const { id, accountId, resource, path, body } = item;
+    try {
+      const response = await api.request(accountId, { method: 'POST', path, body });
+      if (accountId === selectAccountId(getState())) dispatch(storeResponse(resource, response));
+      dispatch(queueItemRemoved(id));
+      return null;
+    } catch (error) {
+      if (error.status === 409) {
+        dispatch(queueItemRejected({ id, status: 'conflict', error: error.toJSON() }));
+        return null;
+      }
+      if (REFUSAL_STATUSES.includes(error.status)) {
+        dispatch(queueItemRejected({ id, status: 'refused', error: error.toJSON() }));
+        return getScopes(item).dependency;
+      }
+      return error.status === 401 ? getScopes(item).account : getScopes(item).server;
+    }
+  };
+
+  const drainQueue = coalesceCalls(async () => {
+    clearTimeout(retryTimer);
+    const blockedScopes = new Set();
+    for (const item of listUnsentItems()) {
+      if (isStopped || !getState().runtime.hasNetwork) return;
+      const isBlocked = Object.values(getScopes(item)).some(scope => blockedScopes.has(scope));
+      const isDiscarded = !selectQueueItems(getState()).some(({ id }) => id === item.id);
+      const failedScope = isBlocked || isDiscarded ? null : await sendItem(item);
+      if (failedScope) blockedScopes.add(failedScope);
+    }
+    failureCount = blockedScopes.size > 0 ? failureCount + 1 : 0;
+    if (failureCount > 0 && !isStopped)
+      retryTimer = setTimeout(drainQueue, getBackoffMs(failureCount));
+  });
+
+  listen({
+    matcher: isAnyOf(
+      appStarted,
+      appForegrounded,
+      networkChanged,
+      queueItemSaved,
+      signedIn,
+      socketOpened,
+      syncRequested
+    ),
+    effect: drainQueue,
+  });
+
+  return () => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+  };
+};

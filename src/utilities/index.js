@@ -1,0 +1,4 @@
+export * from './backoff.js';
+export * from './ids.js';
+export * from './search.js';
+export * from './tasks.js';

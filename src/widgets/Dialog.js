@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { CARD_STYLE, COLORS, SPACING } from '../globalStyles/index.js';
+import { useFormats } from '../hooks/index.js';
+import { Button } from './Button.js';
+import { DialogContext } from './contexts.js';
+import { Column, Row } from './Layout.js';
+import { Text } from './Text.js';
+
+export const MODAL_PROPS = {
+  transparent: true,
+  statusBarTranslucent: true,
+  navigationBarTranslucent: true,
+  supportedOrientations: ['portrait', 'landscape'],
+};
+
+const Dialog = ({ title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }) => (
+  <Modal {...MODAL_PROPS} aria-label={title} onRequestClose={() => onAnswer(false)}>
+    <View style={styles.scrim}>
+      <Column style={styles.dialog}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {Boolean(message) && (
+          <ScrollView>
+            <Text>{message}</Text>
+          </ScrollView>
+        )}
+        <Row align="stretch">
+          {cancelLabel && <Button grow label={cancelLabel} onPress={() => onAnswer(false)} />}
+          <Button
+            grow
+            variant="filled"
+            color={isDestructive ? 'danger' : 'accent'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
+        </Row>
+      </Column>
+    </View>
+  </Modal>
+);
+
+/** Provides useDialog. Each Sheet has its own, as iOS presents a modal only from the top one. */
+export const DialogProvider = ({ children }) => {
+  const { t } = useTranslation();
+  const { formatError } = useFormats();
+  const [requests, setRequests] = useState([]);
+
+  const dialog = useMemo(() => {
+    const openDialog = options =>
+      new Promise(resolve => {
+        setRequests(previous => [...previous, { options, resolve }]);
+      });
+    const inform = options => openDialog({ confirmLabel: t('common.ok'), ...options });
+    return {
+      inform,
+      confirm: options => openDialog({ cancelLabel: t('common.cancel'), ...options }),
+      showError: error => inform({ title: t('common.actionFailed'), message: formatError(error) }),
+    };
+  }, [t, formatError]);
+
+  const [request] = requests;
+  const handleAnswer = isConfirmed => {
+    setRequests(previous => previous.filter(each => each !== request));
+    request.resolve(isConfirmed);
+  };
+
+  return (
+    <DialogContext value={dialog}>
+      {children}
+      {request && <Dialog {...request.options} onAnswer={handleAnswer} />}
+    </DialogContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.xl,
+    backgroundColor: COLORS.scrim,
+  },
+  dialog: { ...CARD_STYLE, width: '100%', maxWidth: 420, maxHeight: '80%', padding: SPACING.lg },
+});

@@ -1,0 +1,3 @@
+export * from './ChoiceInputs.js';
+export * from './DateTimeInputs.js';
+export * from './Form.js';

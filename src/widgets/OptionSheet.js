@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { filterBySearch } from '../utilities/index.js';
+import { Button } from './Button.js';
+import { Card } from './Card.js';
+import { EmptyState } from './EmptyState.js';
+import { Icon } from './Icon.js';
+import { ListRow } from './ListRow.js';
+import { Sheet } from './Sheet.js';
+import { SearchField } from './TextField.js';
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 7;
+
+const OptionRow = ({ option, index, isSelected, isMultiple, onSelect }) => {
+  const [onIcon, offIcon] = isMultiple ? ['square-check', 'square'] : ['circle-dot', 'circle'];
+  return (
+    <ListRow
+      role={isMultiple ? 'checkbox' : 'radio'}
+      aria-checked={isSelected}
+      title={option.label}
+      subtitle={option.detail}
+      index={index}
+      leading={
+        <Icon name={isSelected ? onIcon : offIcon} color={isSelected ? 'accent' : 'softText'} />
+      }
+      chevron={false}
+      onPress={() => onSelect(option.value)}
+    />
+  );
+};
+
+/** Chooses from `{ value, label, detail }` options. A long list can be searched. */
+export const OptionSheet = ({
+  title,
+  options,
+  selectedValues = [],
+  isMultiple = false,
+  onSelect,
+  onClose,
+}) => {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+  const matches = filterBySearch(
+    options,
+    searchText,
+    ({ label, detail = '' }) => `${label} ${detail}`
+  );
+
+  const renderOption = (option, index) => (
+    <OptionRow
+      key={option.value}
+      option={option}
+      index={index}
+      isSelected={selectedValues.includes(option.value)}
+      isMultiple={isMultiple}
+      onSelect={onSelect}
+    />
+  );
+
+  return (
+    <Sheet
+      title={title}
+      scroll={!isSearchable}
+      onClose={onClose}
+      footer={isMultiple && <Button variant="filled" label={t('common.done')} onPress={onClose} />}
+    >
+      {isSearchable && <SearchField value={searchText} onChange={setSearchText} />}
+      <Card padded={false} style={isSearchable && styles.list}>
+        {matches.length === 0 && (
+          <EmptyState
+            icon="search"
+            title={t(isSearchable ? 'common.noMatches' : 'form.noOptions')}
+          />
+        )}
+        {isSearchable ? (
+          <FlatList
+            data={matches}
+            extraData={selectedValues}
+            keyExtractor={option => String(option.value)}
+            renderItem={({ item, index }) => renderOption(item, index)}
+            initialNumToRender={14}
+            windowSize={7}
+            keyboardShouldPersistTaps="handled"
+          />
+        ) : (
+          matches.map(renderOption)
+        )}
+      </Card>
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { flexShrink: 1 },
+});
