@@ -1,0 +1,75 @@
+import {
+  addDays,
+  ApiError,
+  countDaysBetween,
+  getElapsedMinutes,
+  getLocalDate,
+  getLocalTime,
+  isExistingWallTime,
+  resolveWallTime,
+} from '../index.js';
+
+export const MAX_SHIFT_MINUTES = 16 * 60;
+
+export const getShiftMinutes = shift => getElapsedMinutes(shift.start, shift.end);
+
+/** Ends are exclusive, so ranges that only touch do not overlap. */
+export const isOverlapping = (first, second) =>
+  first.start < second.end && second.start < first.end;
+
+export const getWallTimes = (shift, timezone) => ({
+  date: getLocalDate(shift.start, timezone),
+  startTime: getLocalTime(shift.start, timezone),
+  endTime: getLocalTime(shift.end, timezone),
+});
+
+export const isOvernight = ({ startTime, endTime }) => endTime < startTime;
+
+const getEndDate = wallTimes => addDays(wallTimes.date, isOvernight(wallTimes) ? 1 : 0);
+
+/** The `{ start, end }` instants of generated `{ date, startTime, endTime }`. */
+export const resolveShiftTimes = (wallTimes, timezone) => ({
+  start: resolveWallTime(wallTimes.date, wallTimes.startTime, timezone),
+  end: resolveWallTime(getEndDate(wallTimes), wallTimes.endTime, timezone),
+});
+
+/** Like resolveShiftTimes, for typed times: one that a clock change skips is refused. */
+export const parseShiftTimes = (wallTimes, timezone) => {
+  const dateByField = { startTime: wallTimes.date, endTime: getEndDate(wallTimes) };
+  for (const [field, date] of Object.entries(dateByField)) {
+    const time = wallTimes[field];
+    if (!isExistingWallTime(date, time, timezone)) {
+      const message = `${field} ${time} does not exist on ${date} in ${timezone}`;
+      throw new ApiError(422, 'shift_time_skipped', message, { field, time });
+    }
+  }
+  return resolveShiftTimes(wallTimes, timezone);
+};
+
+/** The type that has these wall times, if any. */
+export const findShiftType = (shiftTypes, { startTime, endTime }) =>
+  shiftTypes.find(type => type.startTime === startTime && type.endTime === endTime);
+
+export const assertShiftLength = shift => {
+  const minutes = getShiftMinutes(shift);
+  const details = { field: 'endTime' };
+  if (minutes <= 0) {
+    const message = `end ${shift.end} is not after start ${shift.start}`;
+    throw new ApiError(422, 'shift_ends_before_start', message, details);
+  }
+  if (minutes > MAX_SHIFT_MINUTES) {
+    const message = `The shift lasts ${minutes} minutes; the maximum is ${MAX_SHIFT_MINUTES}`;
+    throw new ApiError(422, 'shift_too_long', message, details);
+  }
+};
+
+export const assertDateSpan = ({ from, to }, maxDayCount) => {
+  const dayCount = countDaysBetween(from, to) + 1;
+  if (dayCount < 1) {
+    throw new ApiError(422, 'dates_reversed', `to ${to} is before from ${from}`, { field: 'to' });
+  }
+  if (dayCount > maxDayCount) {
+    const message = `from and to span ${dayCount} days; the maximum is ${maxDayCount}`;
+    throw new ApiError(422, 'dates_too_far_apart', message, { field: 'to', limit: maxDayCount });
+  }
+};

@@ -1,0 +1,76 @@
+// The numeric forms of shifts and people that checkAssignment reads. Time zone work happens once,
+// here, so that a check is only comparisons.
+import groupBy from 'lodash/groupBy.js';
+import sortedIndexBy from 'lodash/sortedIndexBy.js';
+
+import {
+  DAY_MS,
+  getInstantRange,
+  getLocalDate,
+  getWeekStart,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../index.js';
+
+/** How many days before and after a shift can affect its check. */
+export const getCheckMarginDays = facility => Math.max(7, facility.maxConsecutiveDays + 1);
+
+export const getWeeklyLimitMinutes = (user, facility) =>
+  Math.round((user.weeklyHours ?? facility.defaultWeeklyHours) * 60);
+
+/** `day` and `week` count days since 1970. A shift belongs to the day and week of its start. */
+export const toSlot = ({ id, role, departmentId, start, end }, { timezone, firstWeekday }) => {
+  const date = getLocalDate(start, timezone);
+  const startMs = Date.parse(start);
+  const endMs = Date.parse(end);
+  return {
+    id,
+    role,
+    departmentId,
+    startMs,
+    endMs,
+    minutes: (endMs - startMs) / MINUTE_MS,
+    day: Date.parse(date) / DAY_MS,
+    week: Date.parse(getWeekStart(date, firstWeekday)) / DAY_MS,
+  };
+};
+
+/** Inserts `slot` into the workload in place, keeping the slots in start order. */
+export const addSlot = ({ slots }, slot) => {
+  slots.splice(sortedIndexBy(slots, slot, 'startMs'), 0, slot);
+};
+
+/** Removes the slot from the workload in place, if it is there. */
+export const removeSlot = ({ slots }, slotId) => {
+  const index = slots.findIndex(slot => slot.id === slotId);
+  if (index >= 0) slots.splice(index, 1);
+};
+
+const toAbsence = ({ from, to, status }, { timezone }) => {
+  const { start, end } = getInstantRange(from, to, timezone);
+  return { startMs: Date.parse(start), endMs: Date.parse(end), isApproved: status === 'approved' };
+};
+
+/**
+ * A Map from user id to that person's workload, which is plain data. `shifts` should span every
+ * department and include drafts. `timeOff` holds pending and approved `{ userId, from, to, status }`.
+ */
+export const createWorkloads = ({ facility, users, shifts, timeOff }) => {
+  const assignedShifts = shifts.filter(shift => shift.status === 'assigned');
+  const shiftsByUser = groupBy(assignedShifts, 'assigneeId');
+  const timeOffByUser = groupBy(timeOff, 'userId');
+  const createWorkload = user => ({
+    userId: user.id,
+    active: user.active,
+    role: user.role,
+    departmentIds: user.departmentIds,
+    limitMinutes: getWeeklyLimitMinutes(user, facility),
+    minRestMs: facility.minRestHours * HOUR_MS,
+    maxConsecutiveDays: facility.maxConsecutiveDays,
+    absences: (timeOffByUser[user.id] ?? []).map(entry => toAbsence(entry, facility)),
+    slots: (shiftsByUser[user.id] ?? [])
+      .map(shift => toSlot(shift, facility))
+      .sort((first, second) => first.startMs - second.startMs),
+  });
+  return new Map(users.map(user => [user.id, createWorkload(user)]));
+};
