@@ -1,0 +1,3 @@
+export * from './carePlans.js';
+export * from './residents.js';
+export * from './schemas.js';

@@ -1,0 +1,27 @@
+import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
+
+import { addDays, ApiError, resolveWallTime } from '../../domain/index.js';
+import { acquireLock, queryTable } from '../database/index.js';
+
+/**
+ * A create that is repeated after a lost response is applied as an edit of this version, so that
+ * values corrected between the two attempts are stored.
+ */
+export const INITIAL_VERSION = 1;
+
+/** True if an earlier request created the client-generated `id`. Concurrent requests serialize. */
+export const isRepeatedCreate = async (context, table, id) => {
+  if (!id) return false;
+  await acquireLock(context, `${table}:${id}`);
+  return Boolean(await queryTable(context, table).where({ id }).first('id'));
+};
+
+export const hasChanges = (record, fields) => !isEqual(pick(record, Object.keys(fields)), fields);
+
+/** A Knex modifier that limits the instant `column` to the facility dates `from` to `to`. */
+export const filterByDates = (builder, column, { from, to }, timezone) => {
+  if (from > to) throw new ApiError(422, 'invalid_input', `from (${from}) is after to (${to})`);
+  if (from) builder.where(column, '>=', resolveWallTime(from, '00:00', timezone));
+  if (to) builder.where(column, '<', resolveWallTime(addDays(to, 1), '00:00', timezone));
+};
