@@ -6,6 +6,8 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+const CLOCK_TOLERANCE_MINUTES = 5;
+
 export const isTimezone = name => moment.tz.zone(name)?.name === name;
 
 /** Normalizes epoch milliseconds, a Date or an ISO 8601 string to an instant. */
@@ -15,6 +17,10 @@ export const addMinutes = (instant, minutes) =>
   toInstant(Date.parse(instant) + minutes * MINUTE_MS);
 
 export const getElapsedMinutes = (start, end) => (Date.parse(end) - Date.parse(start)) / MINUTE_MS;
+
+/** Whether a time stated by a phone is later than clock drift can explain. */
+export const isFutureTime = (statedAt, now) =>
+  getElapsedMinutes(now, statedAt) > CLOCK_TOLERANCE_MINUTES;
 
 export const addDays = (date, dayCount) =>
   toInstant(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
