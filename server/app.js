@@ -4,7 +4,7 @@ import { createCareArea } from './care/index.js';
 import { createMedicationArea } from './care/medication/index.js';
 import { createChatArea } from './chat/index.js';
 import { createHttpServer, registerErrorHandlers, registerRoutes } from './http/index.js';
-import { startJobRunner } from './jobs/index.js';
+import { jobMaintenance, startJobRunner } from './jobs/index.js';
 import { createLiveHub, registerSocket } from './live/index.js';
 import { mailTasks } from './mail/index.js';
 import { createSchedulingArea } from './scheduling/index.js';
@@ -42,7 +42,7 @@ export const createApp = async ({ database, mailer, mediaStore, clock, settings 
 
   const routes = concatAreas('routes');
   const socketEvents = concatAreas('socketEvents');
-  const tasks = { ...mailTasks, ...mergeAreas('tasks') };
+  const tasks = { ...mailTasks, ...jobMaintenance.tasks, ...mergeAreas('tasks') };
   const runTask = (name, payload) => tasks[name](createContext(), payload);
 
   registerErrorHandlers(app, mergeAreas('constraintErrors'));
@@ -59,7 +59,7 @@ export const createApp = async ({ database, mailer, mediaStore, clock, settings 
     log,
     runTask,
     taskNames: Object.keys(tasks),
-    schedules: concatAreas('schedules'),
+    schedules: [...jobMaintenance.schedules, ...concatAreas('schedules')],
   });
   app.addHook('onClose', async () => {
     await jobRunner.stop();
