@@ -8,7 +8,7 @@ import { COLORS } from './globalStyles/index.js';
 import { DeviceContext } from './hooks/index.js';
 import { i18n } from './localization/index.js';
 import { AppNavigation } from './navigation/index.js';
-import { DialogProvider, Toast } from './widgets/index.js';
+import { DialogProvider } from './widgets/index.js';
 
 /** The whole app. An entry point hands in the device and the store built on it. */
 export const App = ({ device, store, initialMetrics = initialWindowMetrics }) => (
@@ -20,7 +20,6 @@ export const App = ({ device, store, initialMetrics = initialWindowMetrics }) =>
           <I18nextProvider i18n={i18n}>
             <DialogProvider>
               <AppNavigation />
-              <Toast />
             </DialogProvider>
           </I18nextProvider>
         </Provider>

@@ -52,7 +52,7 @@ export const sendJson = async (
 
 /** Like sendJson, for multipart. Uses XMLHttpRequest, because fetch reports no upload progress. */
 export const sendForm = (url, { form, accessToken, signal, onProgress }) =>
-  new Promise(resolve => {
+  new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     const abortRequest = () => request.abort();
     let stallTimer = setTimeout(abortRequest, UPLOAD_STALL_TIMEOUT_MS);
@@ -63,15 +63,13 @@ export const sendForm = (url, { form, accessToken, signal, onProgress }) =>
       // Android can count bytes twice.
       onProgress?.(Math.min(1, loaded / total));
     };
-    request.onloadend = () => {
-      clearTimeout(stallTimer);
+    request.onload = () => {
       const { status, responseText: text } = request;
-      resolve({
-        status,
-        text,
-        serverTime: status && request.getResponseHeader(SERVER_TIME_HEADER),
-      });
+      resolve({ status, text, serverTime: request.getResponseHeader(SERVER_TIME_HEADER) });
     };
+    request.onerror = () => reject(createOfflineError());
+    request.onabort = request.onerror;
+    request.onloadend = () => clearTimeout(stallTimer);
     request.open('POST', url);
     request.setRequestHeader('authorization', createAuthHeaders(accessToken).authorization);
     request.send(form);

@@ -51,6 +51,8 @@ export const startLifecycle = ({ dispatch, getState, api, device }) => {
     if (hasNetwork !== getState().runtime.hasNetwork) dispatch(networkChanged(hasNetwork));
   });
 
+  // Android starts the app without a screen to deliver a reminder.
+  if (AppState.currentState === 'background') dispatch(appBackgrounded());
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'background') dispatch(appBackgrounded());
     if (appState === 'active') {

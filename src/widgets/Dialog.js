@@ -1,25 +1,22 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CARD_STYLE, COLORS, SPACING } from '../globalStyles/index.js';
 import { useFormats } from '../hooks/index.js';
 import { Button } from './Button.js';
 import { DialogContext } from './contexts.js';
 import { Column, Row } from './Layout.js';
+import { OverlayRoot, useOverlayFocus } from './Overlay.js';
 import { Text } from './Text.js';
+import { Toast } from './Toast.js';
 
-export const MODAL_PROPS = {
-  transparent: true,
-  statusBarTranslucent: true,
-  navigationBarTranslucent: true,
-  supportedOrientations: ['portrait', 'landscape'],
-};
+const Dialog = ({ title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }) => {
+  useOverlayFocus(() => onAnswer(false));
 
-const Dialog = ({ title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }) => (
-  <Modal {...MODAL_PROPS} aria-label={title} onRequestClose={() => onAnswer(false)}>
+  return (
     <View style={styles.scrim}>
-      <Column style={styles.dialog}>
+      <Column role="dialog" aria-modal aria-label={title} style={styles.dialog}>
         <Text role="heading" variant="title">
           {title}
         </Text>
@@ -40,10 +37,10 @@ const Dialog = ({ title, message, confirmLabel, cancelLabel, isDestructive, onAn
         </Row>
       </Column>
     </View>
-  </Modal>
-);
+  );
+};
 
-/** Provides useDialog. Each Sheet has its own, as iOS presents a modal only from the top one. */
+/** Provides useDialog, and shows its dialogs one at a time. */
 export const DialogProvider = ({ children }) => {
   const { t } = useTranslation();
   const { formatError } = useFormats();
@@ -70,15 +67,20 @@ export const DialogProvider = ({ children }) => {
 
   return (
     <DialogContext value={dialog}>
-      {children}
-      {request && <Dialog {...request.options} onAnswer={handleAnswer} />}
+      <OverlayRoot
+        dialog={request && <Dialog {...request.options} onAnswer={handleAnswer} />}
+        toast={<Toast />}
+      >
+        {children}
+      </OverlayRoot>
     </DialogContext>
   );
 };
 
 const styles = StyleSheet.create({
   scrim: {
-    flex: 1,
+    position: 'absolute',
+    inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.xl,

@@ -45,7 +45,7 @@ export const LoadState = ({ isLoading, error, retry, children }) => {
   if (isLoading) {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         color={COLORS.accent}
         style={styles.container}
       />

@@ -31,6 +31,39 @@ const OptionRow = ({ option, index, isSelected, isMultiple, onSelect }) => {
   );
 };
 
+const SearchableOptions = ({ options, renderOption }) => {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const matches = filterBySearch(
+    options,
+    searchText,
+    ({ label, detail = '' }) => `${label} ${detail}`
+  );
+
+  return (
+    <>
+      <SearchField value={searchText} onChange={setSearchText} />
+      <Card padded={false} style={styles.list}>
+        <FlatList
+          data={matches}
+          keyExtractor={option => String(option.value)}
+          renderItem={({ item, index }) => renderOption(item, index)}
+          ListEmptyComponent={
+            <EmptyState
+              icon="search"
+              title={t('common.noMatches')}
+              message={t('common.noMatchesHint')}
+            />
+          }
+          initialNumToRender={14}
+          windowSize={7}
+          keyboardShouldPersistTaps="handled"
+        />
+      </Card>
+    </>
+  );
+};
+
 /** Chooses from `{ value, label, detail }` options. A long list can be searched. */
 export const OptionSheet = ({
   title,
@@ -41,13 +74,7 @@ export const OptionSheet = ({
   onClose,
 }) => {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
-  const matches = filterBySearch(
-    options,
-    searchText,
-    ({ label, detail = '' }) => `${label} ${detail}`
-  );
 
   const renderOption = (option, index) => (
     <OptionRow
@@ -67,28 +94,17 @@ export const OptionSheet = ({
       onClose={onClose}
       footer={isMultiple && <Button variant="filled" label={t('common.done')} onPress={onClose} />}
     >
-      {isSearchable && <SearchField value={searchText} onChange={setSearchText} />}
-      <Card padded={false} style={isSearchable && styles.list}>
-        {matches.length === 0 && (
-          <EmptyState
-            icon="search"
-            title={t(isSearchable ? 'common.noMatches' : 'form.noOptions')}
-          />
-        )}
-        {isSearchable ? (
-          <FlatList
-            data={matches}
-            extraData={selectedValues}
-            keyExtractor={option => String(option.value)}
-            renderItem={({ item, index }) => renderOption(item, index)}
-            initialNumToRender={14}
-            windowSize={7}
-            keyboardShouldPersistTaps="handled"
-          />
-        ) : (
-          matches.map(renderOption)
-        )}
-      </Card>
+      {isSearchable ? (
+        <SearchableOptions options={options} renderOption={renderOption} />
+      ) : (
+        <Card padded={false}>
+          {options.length === 0 ? (
+            <EmptyState title={t('form.noOptions')} />
+          ) : (
+            options.map(renderOption)
+          )}
+        </Card>
+      )}
     </Sheet>
   );
 };

@@ -59,7 +59,11 @@ export const Page = ({
         />
         <UnsavedInputContext value={unsavedRefs}>
           {scroll ? (
-            <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
+            <ScrollView
+              contentContainerStyle={contentStyle}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+            >
               {children}
             </ScrollView>
           ) : (

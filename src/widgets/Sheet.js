@@ -1,17 +1,16 @@
-import { useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '../globalStyles/index.js';
 import { IconAction } from './Button.js';
 import { UnsavedInputContext } from './contexts.js';
-import { DialogProvider, MODAL_PROPS } from './Dialog.js';
 import { Column, Row } from './Layout.js';
+import { Overlay, useOverlayFocus } from './Overlay.js';
 import { Text } from './Text.js';
 import { useDiscardGuard } from './useDiscardGuard.js';
 
-const SheetPanel = ({ ref, title, subtitle, scroll = true, footer, onClose, children }) => {
+const SheetPanel = ({ title, subtitle, scroll = true, footer, onClose, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { unsavedRefs, hasUnsavedInput, confirmDiscard } = useDiscardGuard();
@@ -19,7 +18,7 @@ const SheetPanel = ({ ref, title, subtitle, scroll = true, footer, onClose, chil
   const requestClose = async () => {
     if (!hasUnsavedInput() || (await confirmDiscard())) onClose();
   };
-  useImperativeHandle(ref, () => ({ requestClose }));
+  useOverlayFocus(requestClose);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -40,7 +39,11 @@ const SheetPanel = ({ ref, title, subtitle, scroll = true, footer, onClose, chil
         </Row>
         <UnsavedInputContext value={unsavedRefs}>
           {scroll ? (
-            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <ScrollView
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+            >
               {children}
             </ScrollView>
           ) : (
@@ -59,20 +62,11 @@ const SheetPanel = ({ ref, title, subtitle, scroll = true, footer, onClose, chil
  * A bottom sheet, open while it is rendered. Without `scroll` it is tall, to hold a list.
  * iOS cannot swap two modals in one render: nest a second Sheet, or change this one's content.
  */
-export const Sheet = ({ title, ...props }) => {
-  const panelRef = useRef(null);
-  return (
-    <Modal
-      {...MODAL_PROPS}
-      aria-label={title}
-      onRequestClose={() => panelRef.current.requestClose()}
-    >
-      <DialogProvider>
-        <SheetPanel ref={panelRef} title={title} {...props} />
-      </DialogProvider>
-    </Modal>
-  );
-};
+export const Sheet = ({ title, ...props }) => (
+  <Overlay label={title}>
+    <SheetPanel title={title} {...props} />
+  </Overlay>
+);
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: COLORS.scrim },

@@ -102,7 +102,7 @@ export const SwitchInput = ({ field, value, onChange }) => (
   <View style={styles.box}>
     <Text style={styles.boxText}>{field.label}</Text>
     <Switch
-      aria-label={field.label}
+      accessibilityLabel={field.label}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: COLORS.softText, true: COLORS.accent }}
