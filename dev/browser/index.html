@@ -16,6 +16,10 @@
       #root {
         display: flex;
       }
+      /* A multiline TextInput grows with its text, as on the phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

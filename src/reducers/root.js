@@ -51,7 +51,10 @@ export const createRootReducer = storage => {
   return combineReducers({
     records: combineReducers(Object.fromEntries(tables)),
     ...Object.fromEntries(
-      SAVED_SLICES.map(({ name, reducer }) => [name, persistKey(name, reducer)])
+      SAVED_SLICES.map(({ name, reducer, persistConfig }) => [
+        name,
+        persistKey(name, reducer, persistConfig),
+      ])
     ),
     ...Object.fromEntries(UNSAVED_SLICES.map(({ name, reducer }) => [name, reducer])),
   });
