@@ -31,12 +31,6 @@ const countConsecutiveDays = (slots, slot) => {
   return lastDay - firstDay + 1;
 };
 
-const hasAbsence = ({ absences }, { startMs, endMs }, isApproved) =>
-  absences.some(
-    absence =>
-      absence.isApproved === isApproved && absence.startMs < endMs && startMs < absence.endMs
-  );
-
 /**
  * What stands against giving `slot` to the person of `workload`: `{ blocks, warnings }`, each a
  * list of `{ code, ...values }`, and their `weekMinutes` with it. A slot of the workload that has
@@ -59,7 +53,6 @@ export const checkAssignment = (workload, slot) => {
   if (slot.minutes > MAX_SHIFT_MINUTES) blocks.push({ code: 'too_long' });
   if (!workload.active) blocks.push({ code: 'inactive' });
   if (hasOverlap) blocks.push({ code: 'overlap' });
-  if (hasAbsence(workload, slot, true)) blocks.push({ code: 'time_off' });
 
   const { limitMinutes, minRestMs, maxConsecutiveDays, role, departmentIds } = workload;
   const dayCount = countConsecutiveDays(workload.slots, slot);
@@ -71,7 +64,12 @@ export const checkAssignment = (workload, slot) => {
   if (dayCount > maxConsecutiveDays) warnings.push({ code: 'consecutive_days', dayCount });
   if (!canFillRole(role, slot.role)) warnings.push({ code: 'other_role' });
   if (!departmentIds.includes(slot.departmentId)) warnings.push({ code: 'other_department' });
-  if (hasAbsence(workload, slot, false)) warnings.push({ code: 'time_off_pending' });
+
+  for (const { code, startMs, endMs } of workload.absences) {
+    const findings = code === 'time_off' ? blocks : warnings;
+    const isAbsent = startMs < slot.endMs && slot.startMs < endMs;
+    if (isAbsent && !findings.some(finding => finding.code === code)) findings.push({ code });
+  }
 
   return { blocks, warnings, weekMinutes };
 };
@@ -100,6 +98,19 @@ export const assertNoBlocks = ({ blocks }, shift) => {
   throw new ApiError(status, code, message, { assigneeId: shift.assigneeId, start: shift.start });
 };
 
+/** Whether a person can be asked to take the checked shift: neither blocked nor sick. */
+export const isAvailable = ({ blocks, warnings }) =>
+  blocks.length === 0 && !warnings.some(({ code }) => code === 'reported_sick');
+
+/** Whether each assignee of two `shifts` is available for the other's once their own is gone. */
+export const canTradeShifts = (workloads, shifts, facility) =>
+  shifts.every((own, index) => {
+    const workload = workloads.get(own.assigneeId);
+    const slots = workload.slots.filter(slot => slot.id !== own.id);
+    const gainedSlot = toSlot(shifts[1 - index], facility);
+    return isAvailable(checkAssignment({ ...workload, slots }, gainedSlot));
+  });
+
 /** Everyone's check for `slot`, with their `userId`, the most suitable first. */
 export const rankCandidates = (workloads, slot) => {
   const candidates = Array.from(workloads.values(), workload => ({
@@ -108,7 +119,8 @@ export const rankCandidates = (workloads, slot) => {
     ...checkAssignment(workload, slot),
   }));
   return sortBy(candidates, [
-    ({ blocks }) => blocks.length > 0,
+    candidate => !isAvailable(candidate),
+    ({ blocks }) => blocks.length,
     ({ userId }) => !canFillRole(workloads.get(userId).role, slot.role),
     ({ warnings }) => warnings.filter(({ code }) => code !== 'other_department').length,
     ({ warnings }) => warnings.length,

@@ -1,6 +1,6 @@
-import { ApiError, hasPermission } from '../index.js';
+import compact from 'lodash/compact.js';
 
-export const MAX_TIME_OFF_DAYS = 366;
+import { ApiError, getLocalDate, hasPermission } from '../index.js';
 
 const REQUIRED_FIELDS = {
   swap: ['shiftId', 'targetUserId'],
@@ -17,9 +17,29 @@ export const assertRequestFields = request => {
   }
 };
 
-/** Swaps and drops close at the shift's start; pickups and sickness stay open until its end. */
-export const getRequestDeadline = ({ type, sick }, shift) =>
+// Swaps and drops close at the shift's start; pickups and sickness stay open until its end.
+const getDeadline = ({ type, sick }, shift) =>
   type === 'pickup' || sick ? shift.end : shift.start;
+
+export const isRequestExpired = (request, now, timezone) => {
+  if (request.type === 'time_off') return request.to < getLocalDate(now, timezone);
+  const shifts = compact([request.shiftSummary, request.targetShiftSummary]);
+  return shifts.some(shift => getDeadline(request, shift) <= now);
+};
+
+/** Throws unless `shift` is published, belongs to `assigneeId` (null for open) and is not past. */
+export const assertShiftRequestable = (request, shift, assigneeId, now) => {
+  if (shift.draft) throw new ApiError(409, 'shift_is_draft', `Shift ${shift.id} is a draft`);
+  if (shift.status === 'cancelled' || shift.assigneeId !== assigneeId) {
+    const expected = assigneeId ? `assigned to ${assigneeId}` : 'open';
+    throw new ApiError(409, 'shift_unavailable', `Shift ${shift.id} is not ${expected}`);
+  }
+  const deadline = getDeadline(request, shift);
+  if (deadline <= now) {
+    const message = `The ${request.type} deadline of shift ${shift.id} was ${deadline}`;
+    throw new ApiError(422, 'shift_past', message);
+  }
+};
 
 export const isActiveManager = user =>
   user.active && !user.invitePending && hasPermission(user, 'requests.decide');

@@ -5,6 +5,7 @@ import {
   defineArray,
   defineEnum,
   defineInteger,
+  defineListQuery,
   defineObject,
   defineSet,
   defineText,
@@ -18,9 +19,9 @@ import {
 } from '../index.js';
 
 export const MAX_MINIMUM_COUNT = 99;
-export const REQUEST_STATUSES = ['pending', 'approved', 'denied', 'withdrawn'];
 
 const ROLE = defineEnum(ROLES);
+const SHIFT_STATUS = defineEnum(['open', 'assigned', 'cancelled']);
 const SHIFT_FIELDS = { departmentId: ID, start: INSTANT, end: INSTANT, role: ROLE };
 const SHIFT_OPTIONS = { assigneeId: allowNull(ID), draft: BOOLEAN };
 const DATE_RANGE = { from: DATE, to: DATE };
@@ -28,12 +29,19 @@ const DATE_RANGE = { from: DATE, to: DATE };
 export const shiftSchema = defineObject(SHIFT_FIELDS, { id: ID, ...SHIFT_OPTIONS });
 export const shiftChangeSchema = defineObject(
   { version: VERSION },
-  { ...SHIFT_FIELDS, ...SHIFT_OPTIONS, status: defineEnum(['open', 'assigned', 'cancelled']) }
+  { ...SHIFT_FIELDS, ...SHIFT_OPTIONS, status: SHIFT_STATUS }
 );
 export const shiftFormSchema = defineObject(
   { departmentId: ID, role: ROLE, date: DATE, startTime: TIME, endTime: TIME },
   SHIFT_OPTIONS
 );
+export const shiftQuerySchema = defineListQuery({
+  ...DATE_RANGE,
+  departmentId: ID,
+  withMembers: BOOLEAN,
+  assigneeId: ID,
+  status: SHIFT_STATUS,
+});
 export const candidateQuerySchema = defineObject(SHIFT_FIELDS, { shiftId: ID });
 export const offerSchema = defineObject({ version: VERSION });
 
@@ -75,3 +83,9 @@ export const requestSchema = defineObject(
 );
 export const timeOffFormSchema = defineObject(DATE_RANGE, { note: NOTE });
 export const noteSchema = defineObject({}, { note: NOTE });
+export const requestQuerySchema = defineListQuery({
+  status: defineEnum(['pending', 'approved', 'denied', 'withdrawn']),
+  shiftId: ID,
+  decidedFrom: INSTANT,
+});
+export const dismissalSchema = defineObject({ ids: defineSet(ID, 1000, 1) });

@@ -1,3 +1,5 @@
+import pick from 'lodash/pick.js';
+
 import {
   addDays,
   ApiError,
@@ -5,11 +7,14 @@ import {
   getElapsedMinutes,
   getLocalDate,
   getLocalTime,
+  getWeekStart,
   isExistingWallTime,
   resolveWallTime,
+  toInstant,
 } from '../index.js';
 
 export const MAX_SHIFT_MINUTES = 16 * 60;
+export const MAX_RANGE_DAYS = 400;
 
 export const getShiftMinutes = shift => getElapsedMinutes(shift.start, shift.end);
 
@@ -22,6 +27,15 @@ export const getWallTimes = (shift, timezone) => ({
   startTime: getLocalTime(shift.start, timezone),
   endTime: getLocalTime(shift.end, timezone),
 });
+
+/** The first and last local dates that a shift touches. */
+export const getShiftDates = (shift, timezone) => ({
+  from: getLocalDate(shift.start, timezone),
+  to: getLocalDate(toInstant(Date.parse(shift.end) - 1), timezone),
+});
+
+/** What a request or notice keeps of a shift. */
+export const summarizeShift = shift => pick(shift, 'id', 'departmentId', 'role', 'start', 'end');
 
 export const isOvernight = ({ startTime, endTime }) => endTime < startTime;
 
@@ -72,4 +86,10 @@ export const assertDateSpan = ({ from, to }, maxDayCount) => {
     const message = `from and to span ${dayCount} days; the maximum is ${maxDayCount}`;
     throw new ApiError(422, 'dates_too_far_apart', message, { field: 'to', limit: maxDayCount });
   }
+};
+
+/** The dates whose shifts a phone keeps: last week, this week and the next six. */
+export const getOfflineRange = (today, { firstWeekday }) => {
+  const weekStart = getWeekStart(today, firstWeekday);
+  return { from: addDays(weekStart, -7), to: addDays(weekStart, 7 * 7 - 1) };
 };

@@ -11,6 +11,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '../index.js';
+import { getShiftDates } from './shifts.js';
 
 /** How many days before and after a shift can affect its check. */
 export const getCheckMarginDays = facility => Math.max(7, facility.maxConsecutiveDays + 1);
@@ -46,19 +47,31 @@ export const removeSlot = ({ slots }, slotId) => {
   if (index >= 0) slots.splice(index, 1);
 };
 
-const toAbsence = ({ from, to, status }, { timezone }) => {
-  const { start, end } = getInstantRange(from, to, timezone);
-  return { startMs: Date.parse(start), endMs: Date.parse(end), isApproved: status === 'approved' };
-};
+// `code` is the block or warning that an absence gives. Sickness holds for its shift's dates.
+const listAbsences = ({ timeOff, sickReports }, { timezone }) =>
+  [
+    ...timeOff.map(entry => ({
+      ...entry,
+      code: entry.status === 'approved' ? 'time_off' : 'time_off_pending',
+    })),
+    ...sickReports.map(({ requesterId, shiftSummary }) => ({
+      ...getShiftDates(shiftSummary, timezone),
+      userId: requesterId,
+      code: 'reported_sick',
+    })),
+  ].map(({ userId, from, to, code }) => {
+    const { start, end } = getInstantRange(from, to, timezone);
+    return { userId, code, startMs: Date.parse(start), endMs: Date.parse(end) };
+  });
 
 /**
  * A Map from user id to that person's workload, which is plain data. `shifts` should span every
- * department and include drafts. `timeOff` holds pending and approved `{ userId, from, to, status }`.
+ * department and include drafts. `timeOff` and `sickReports` hold the pending and approved ones.
  */
-export const createWorkloads = ({ facility, users, shifts, timeOff }) => {
+export const createWorkloads = ({ facility, users, shifts, timeOff, sickReports = [] }) => {
   const assignedShifts = shifts.filter(shift => shift.status === 'assigned');
   const shiftsByUser = groupBy(assignedShifts, 'assigneeId');
-  const timeOffByUser = groupBy(timeOff, 'userId');
+  const absencesByUser = groupBy(listAbsences({ timeOff, sickReports }, facility), 'userId');
   const createWorkload = user => ({
     userId: user.id,
     active: user.active,
@@ -67,7 +80,7 @@ export const createWorkloads = ({ facility, users, shifts, timeOff }) => {
     limitMinutes: getWeeklyLimitMinutes(user, facility),
     minRestMs: facility.minRestHours * HOUR_MS,
     maxConsecutiveDays: facility.maxConsecutiveDays,
-    absences: (timeOffByUser[user.id] ?? []).map(entry => toAbsence(entry, facility)),
+    absences: absencesByUser[user.id] ?? [],
     slots: (shiftsByUser[user.id] ?? [])
       .map(shift => toSlot(shift, facility))
       .sort((first, second) => first.startMs - second.startMs),

@@ -1,3 +1,10 @@
+import { BLOCK_ERRORS } from '../../domain/scheduling/index.js';
+import { closeExpiredRequests, releaseDeactivatedUser } from './maintenance.js';
+import { deleteOldNotices } from './notices.js';
+import { requestRoutes } from './requestRoutes.js';
+import { settingRoutes } from './settingRoutes.js';
+import { shiftRoutes } from './shiftRoutes.js';
+
 export {
   getSpan,
   listOnShiftUserIds,
@@ -9,4 +16,30 @@ export {
 } from './rota.js';
 export { saveShifts } from './shiftWrites.js';
 
-export const createSchedulingArea = () => ({ routes: [] });
+const defineTypeConflict = (field, description = field) => ({
+  status: 409,
+  code: 'shift_type_exists',
+  message: `Another shift type has the same ${description}`,
+  details: { field },
+});
+
+export const createSchedulingArea = () => ({
+  routes: [...shiftRoutes, ...requestRoutes, ...settingRoutes],
+  hooks: { onUserChange: releaseDeactivatedUser },
+  tasks: { closeExpiredRequests, deleteOldNotices },
+  schedules: [
+    { task: 'closeExpiredRequests', match: '* * * * *' },
+    { task: 'deleteOldNotices', match: '41 3 * * *' },
+  ],
+  constraintErrors: {
+    shifts_overlap: BLOCK_ERRORS.overlap,
+    shift_requests_time_off: {
+      status: 409,
+      code: 'time_off_overlap',
+      message: "from and to overlap the requester's pending or approved time off",
+    },
+    shift_types_name: defineTypeConflict('name'),
+    shift_types_code: defineTypeConflict('code'),
+    shift_types_times: defineTypeConflict('startTime', 'startTime and endTime'),
+  },
+});

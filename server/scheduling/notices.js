@@ -1,12 +1,15 @@
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
-import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
+import { addMinutes } from '../../domain/index.js';
+import { summarizeShift } from '../../domain/scheduling/index.js';
 import { queryTable } from '../database/index.js';
 import { publishChange } from '../live/index.js';
 import { queueSchedulingMails } from './mails.js';
+
+const RETENTION_MINUTES = 60 * 24 * 60;
 
 /** Stores in-app notices of one `kind`. Each is `{ userId, content }`. */
 export const createNotices = async (context, kind, notices) => {
@@ -30,7 +33,9 @@ export const dismissNotices = async (context, ids) => {
   return { ids };
 };
 
-const summarizeShift = shift => pick(shift, 'id', 'departmentId', 'role', 'start', 'end');
+export const deleteOldNotices = async ({ db, now }) => {
+  await db('scheduleNotices').where('createdAt', '<', addMinutes(now, -RETENTION_MINUTES)).delete();
+};
 
 // Nobody is notified of a draft, or of a correction to a shift that is over.
 const getNotifiedUserId = (shift, now) =>

@@ -1,9 +1,14 @@
 import compact from 'lodash/compact.js';
+import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 
 import { PERMISSIONS } from '../../domain/index.js';
-import { canApproveRequest, isActiveManager } from '../../domain/scheduling/index.js';
-import { queryTable } from '../database/index.js';
+import {
+  canApproveRequest,
+  isActiveManager,
+  summarizeShift,
+} from '../../domain/scheduling/index.js';
+import { queryTable, updateRecord } from '../database/index.js';
 import { publishChange } from '../live/index.js';
 import { createNotices } from './notices.js';
 
@@ -77,7 +82,16 @@ export const closeRequestsForChanges = async (context, changes) => {
       await finishRequests(context, [report], { status: 'approved', decidedBy: context.user.id });
     } else if (isReleased) {
       outdated.push(report);
+    } else {
+      const fields = { shiftSummary: summarizeShift(shift) };
+      await updateRecord(context, 'shiftRequests', report.id, fields);
+      await publishRequestChanges(context, [report]);
     }
   }
-  await closeRequests(context, outdated, 'shift_changed');
+
+  const assignedIds = listIds(shifts.filter(shift => shift.status === 'assigned'));
+  const isTaken = ({ type, shiftId }) => type === 'pickup' && assignedIds.includes(shiftId);
+  const [taken, changed] = partition(outdated, isTaken);
+  await closeRequests(context, taken, 'shift_taken');
+  await closeRequests(context, changed, 'shift_changed');
 };

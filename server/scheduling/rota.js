@@ -60,12 +60,17 @@ export const loadWorkloads = async (context, span, userIds = undefined) => {
     .where('to', '>=', getLocalDate(span.start, facility.timezone))
     .where('from', '<=', getLocalDate(span.end, facility.timezone))
     .modify(whereUser, 'userId');
-  return createWorkloads({ facility, users, shifts, timeOff });
+  const sickReports = await queryTable(context, 'shiftRequests')
+    .where({ sick: true })
+    .whereIn('status', ['pending', 'approved'])
+    .whereRaw("shift_summary ->> 'start' between ? and ?", [start, end])
+    .modify(whereUser, 'requesterId');
+  return createWorkloads({ facility, users, shifts, timeOff, sickReports });
 };
 
 /** The ids of shifts whose assignee has reported sick and that nobody has covered yet. */
 export const listSickShiftIds = context =>
-  queryTable(context, 'shiftRequests').where({ status: 'pending', sick: true }).pluck('shiftId');
+  queryTable(context, 'shiftRequests').where({ status: 'pending', sick: true }).pluck('shift_id');
 
 /** The people whose published shift includes `context.now`, apart from those reported sick. */
 export const listOnShiftUserIds = async context =>
@@ -74,4 +79,4 @@ export const listOnShiftUserIds = async context =>
     .modify(whereEndsAfter, context.now)
     .where('start', '<=', context.now)
     .whereNotIn('id', await listSickShiftIds(context))
-    .pluck('assigneeId');
+    .pluck('assignee_id');

@@ -12,6 +12,18 @@ create table shift_types (
 create unique index shift_types_name on shift_types (facility_id, lower(name));
 create unique index shift_types_code on shift_types (facility_id, lower(code));
 
+create function add_default_shift_types() returns trigger language plpgsql as $$
+begin
+  insert into shift_types (facility_id, name, code, start_time, end_time) values
+    (new.id, 'Early', 'E', '07:00', '15:00'),
+    (new.id, 'Late', 'L', '15:00', '23:00'),
+    (new.id, 'Night', 'N', '23:00', '07:00');
+  return null;
+end $$;
+
+create trigger default_shift_types after insert on facilities
+for each row execute function add_default_shift_types();
+
 create table staffing_minimums (
   id uuid primary key default gen_random_uuid(),
   facility_id uuid not null,
@@ -83,6 +95,9 @@ create table shift_requests (
   shift_id uuid,
   target_user_id uuid,
   target_shift_id uuid,
+  -- The shifts as they were when the request was made.
+  shift_summary jsonb,
+  target_shift_summary jsonb,
   "from" date,
   "to" date,
   sick boolean not null default false,
@@ -113,6 +128,7 @@ create index on shift_requests (shift_id);
 create index on shift_requests (target_shift_id);
 create index on shift_requests (facility_id, decided_at);
 create index on shift_requests (facility_id, "to") where type = 'time_off';
+create index on shift_requests (facility_id, (shift_summary ->> 'start')) where sick;
 create index on shift_requests (facility_id) where status = 'pending';
 
 -- Absences without their notes, which colleagues must not see.

@@ -1,0 +1,120 @@
+import { defineListQuery } from '../../domain/index.js';
+import {
+  candidateQuerySchema,
+  copyWeekSchema,
+  offerSchema,
+  repeatSchema,
+  rotaRangeSchema,
+  shiftChangeSchema,
+  shiftQuerySchema,
+  shiftSchema,
+} from '../../domain/scheduling/index.js';
+import { listCandidates, offerShift } from './candidates.js';
+import { copyWeek, openShortfalls, publishDrafts, repeatShift } from './planning.js';
+import { getVisibleShift, listShiftHistory, listShifts } from './shiftReads.js';
+import { createShift, deleteBatch, deleteShift, updateShift } from './shifts.js';
+
+export const shiftRoutes = [
+  {
+    method: 'GET',
+    url: '/shifts',
+    summary: 'List shifts',
+    permission: 'shifts.read',
+    query: shiftQuerySchema,
+    handler: (context, { query }) => listShifts(context, query),
+  },
+  {
+    method: 'GET',
+    url: '/shifts/:id',
+    summary: 'Get a shift',
+    permission: 'shifts.read',
+    handler: (context, { params }) => getVisibleShift(context, params.id),
+  },
+  {
+    method: 'POST',
+    url: '/shifts',
+    summary: 'Add a shift',
+    permission: 'shifts.manage',
+    body: shiftSchema,
+    status: 201,
+    handler: (context, { body }) => createShift(context, body),
+  },
+  {
+    method: 'PATCH',
+    url: '/shifts/:id',
+    summary: 'Change, publish, cancel or restore a shift',
+    permission: 'shifts.manage',
+    body: shiftChangeSchema,
+    handler: (context, { params, body }) => updateShift(context, params.id, body),
+  },
+  {
+    method: 'DELETE',
+    url: '/shifts/:id',
+    summary: 'Delete a draft',
+    permission: 'shifts.manage',
+    handler: (context, { params }) => deleteShift(context, params.id),
+  },
+  {
+    method: 'GET',
+    url: '/shifts/:id/history',
+    summary: "List a shift's changes, newest first",
+    permission: 'shifts.manage',
+    query: defineListQuery(),
+    handler: (context, { params, query }) => listShiftHistory(context, params.id, query),
+  },
+  {
+    method: 'POST',
+    url: '/shifts/:id/offer',
+    summary: 'Open a shift and offer it to everyone who is free',
+    permission: 'shifts.manage',
+    body: offerSchema,
+    handler: (context, { params, body }) => offerShift(context, params.id, body),
+  },
+  {
+    method: 'POST',
+    url: '/shifts/:id/repeat',
+    summary: 'Preview or add drafts that repeat a shift',
+    permission: 'shifts.manage',
+    body: repeatSchema,
+    handler: (context, { params, body }) => repeatShift(context, params.id, body),
+  },
+  {
+    method: 'POST',
+    url: '/shifts/copy-week',
+    summary: 'Preview or add drafts that copy a week',
+    permission: 'shifts.manage',
+    body: copyWeekSchema,
+    handler: (context, { body }) => copyWeek(context, body),
+  },
+  {
+    method: 'POST',
+    url: '/shifts/open-shortfalls',
+    summary: 'Add open drafts for the gaps in minimum staffing',
+    permission: 'shifts.manage',
+    body: rotaRangeSchema,
+    handler: (context, { body }) => openShortfalls(context, body),
+  },
+  {
+    method: 'POST',
+    url: '/shifts/publish',
+    summary: 'Publish the drafts that start in a range of dates',
+    permission: 'shifts.manage',
+    body: rotaRangeSchema,
+    handler: (context, { body }) => publishDrafts(context, body),
+  },
+  {
+    method: 'DELETE',
+    url: '/shift-batches/:id',
+    summary: 'Undo a bulk write by deleting its remaining drafts',
+    permission: 'shifts.manage',
+    handler: (context, { params }) => deleteBatch(context, params.id),
+  },
+  {
+    method: 'GET',
+    url: '/shift-candidates',
+    summary: 'Rank staff for a shift, with their blocks and warnings',
+    permission: 'shifts.manage',
+    query: candidateQuerySchema,
+    handler: (context, { query }) => listCandidates(context, query),
+  },
+];

@@ -1,0 +1,42 @@
+import { createSelector } from '@reduxjs/toolkit';
+import sortBy from 'lodash/sortBy.js';
+
+import { selectRecords } from '../records.js';
+import { selectCurrentUser, selectNow } from '../session.js';
+import { selectSickShiftIds } from './requests.js';
+
+const isPublishedAssignment = shift => shift.status === 'assigned' && !shift.draft;
+
+/** Open and assigned shifts in no particular order. Only managers have drafts. */
+export const selectActiveShifts = createSelector(
+  [state => selectRecords(state, 'shifts')],
+  shifts => shifts.filter(shift => shift.status !== 'cancelled')
+);
+
+/** The signed-in person's published shifts, by start. */
+export const selectOwnShifts = createSelector(
+  [selectActiveShifts, state => selectCurrentUser(state)?.id],
+  (shifts, userId) =>
+    sortBy(
+      shifts.filter(shift => shift.assigneeId === userId && isPublishedAssignment(shift)),
+      'start'
+    )
+);
+
+/** The published, assigned shifts whose assignee is not known to be sick. */
+export const selectStaffedShifts = createSelector(
+  [selectActiveShifts, selectSickShiftIds],
+  (shifts, sickShiftIds) =>
+    shifts.filter(shift => isPublishedAssignment(shift) && !sickShiftIds.includes(shift.id))
+);
+
+export const selectOnShiftUserIds = createSelector(
+  [selectStaffedShifts, selectNow],
+  (shifts, now) =>
+    shifts.filter(({ start, end }) => start <= now && now < end).map(shift => shift.assigneeId)
+);
+
+export const selectShiftTypes = createSelector(
+  [state => selectRecords(state, 'shift-types')],
+  shiftTypes => sortBy(shiftTypes, 'startTime', 'endTime')
+);

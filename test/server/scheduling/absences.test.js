@@ -1,0 +1,165 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+
+import { listOnShiftUserIds } from '../../../server/scheduling/index.js';
+import { startTestServer } from '../../support/server.js';
+import { createRota, listNotices, NOW, postRequest, postTimeOff, runAction } from './support.js';
+
+const server = await startTestServer();
+after(server.close);
+
+const reportSick = (client, shift) => postRequest(client, 'drop', shift, { sick: true });
+
+test('an approved drop opens the shift', async () => {
+  const { manager, ana, addShift, getShift } = await createRota(server);
+  const shift = await addShift(ana, '2027-10-04');
+  await runAction(manager, 'approve', await postRequest(ana, 'drop', shift));
+  assert.equal((await getShift(shift)).status, 'open');
+});
+
+test('of two pickups approved at once, one succeeds and the other is closed', async () => {
+  const { manager, ana, ben, addShift, getShift, getRequest } = await createRota(server);
+  const shift = await addShift(null, '2027-10-04');
+  const pickups = await Promise.all([ana, ben].map(client => postRequest(client, 'pickup', shift)));
+  const responses = await Promise.all(
+    pickups.map(({ id }) => manager.request('POST', `/shift-requests/${id}/approve`))
+  );
+  const statuses = responses.map(({ status }) => status);
+  assert.deepEqual(statuses.toSorted(), [200, 409]);
+  assert.equal((await getShift(shift)).assigneeId, pickups[statuses.indexOf(200)].requesterId);
+  assert.equal((await getRequest(pickups[statuses.indexOf(409)])).closedReason, 'shift_taken');
+});
+
+test('a shift in progress takes a pickup or sickness, but no drop', async () => {
+  const { ana, ben, addShift } = await createRota(server);
+  const shift = await addShift(ana, '2027-10-01');
+  await assert.rejects(postRequest(ana, 'drop', shift), { status: 422, code: 'shift_past' });
+  assert.equal((await reportSick(ana, shift)).status, 'pending');
+  const pickup = await postRequest(ben, 'pickup', await addShift(null, '2027-10-01'));
+  assert.equal(pickup.status, 'pending');
+});
+
+test('approved time off opens the shifts that it touches', async () => {
+  const { manager, ana, addShift, listShifts } = await createRota(server);
+  await addShift(ana, '2027-10-10', '23:00-07:00');
+  await addShift(ana, '2027-10-15', undefined, { draft: true });
+  await addShift(ana, '2027-10-16', '00:00-08:00');
+  await runAction(manager, 'approve', await postTimeOff(ana, '2027-10-11', '2027-10-15'));
+  assert.deepEqual(
+    (await listShifts('2027-10-10', '2027-10-16')).map(shift => shift.status),
+    ['open', 'open', 'assigned']
+  );
+});
+
+test('approved time off blocks a new shift', async () => {
+  const { manager, ana, addShift } = await createRota(server);
+  await runAction(manager, 'approve', await postTimeOff(ana, '2027-10-11'));
+  await assert.rejects(addShift(ana, '2027-10-11'), { status: 409, code: 'assignee_time_off' });
+});
+
+test('time off within earlier time off is refused', async () => {
+  const { ana } = await createRota(server);
+  await postTimeOff(ana, '2027-10-11', '2027-10-15');
+  await assert.rejects(postTimeOff(ana, '2027-10-12', '2027-10-14'), { code: 'time_off_overlap' });
+});
+
+test("time off asked from a shift is for that shift's date", async () => {
+  const { ana, addShift } = await createRota(server);
+  const { from, to } = await postRequest(ana, 'time_off', await addShift(ana, '2027-10-04'));
+  assert.deepEqual([from, to], ['2027-10-04', '2027-10-04']);
+});
+
+test('the review of time off shows its effect on cover', async () => {
+  const { manager, ana, addShift, setMinimum } = await createRota(server);
+  await setMinimum('Early', 1);
+  await addShift(ana, '2027-10-12');
+  const { id } = await postTimeOff(ana, '2027-10-11', '2027-10-15');
+  const { coverEffects } = await manager.get(`/shift-requests/${id}/review`);
+  assert.deepEqual(
+    coverEffects.map(({ date, missingBefore, missingAfter }) => [
+      date,
+      missingBefore,
+      missingAfter,
+    ]),
+    [['2027-10-12', 0, 1]]
+  );
+});
+
+test('a manager approves their own request only when no other manager is active', async () => {
+  const { admin, manager } = await createRota(server);
+  const request = await postTimeOff(admin, '2027-10-11');
+  await assert.rejects(runAction(admin, 'approve', request), { status: 403, code: 'own_request' });
+  await admin.patch(`/users/${manager.id}`, { active: false });
+  assert.equal((await runAction(admin, 'approve', request)).status, 'approved');
+});
+
+test('a sickness report mails the managers without naming the person', async () => {
+  const { manager, ana, addShift, waitForMail } = await createRota(server);
+  await reportSick(ana, await addShift(ana, '2027-10-02'));
+  const { text } = await waitForMail(manager, 'A shift needs cover');
+  assert.match(text, /Sat 2 Oct, 07:00–15:00, Maple wing/);
+  assert.doesNotMatch(text, /Ana/);
+});
+
+test('a sickness report replaces a pending swap', async () => {
+  const { ana, ben, addShift, getRequest } = await createRota(server);
+  const shift = await addShift(ana, '2027-10-02');
+  const swap = await postRequest(ana, 'swap', shift, { targetUserId: ben.id });
+  await reportSick(ana, shift);
+  assert.equal((await getRequest(swap)).closedReason, 'shift_changed');
+});
+
+test('covering a shift approves the sickness that a manager recorded', async () => {
+  const { manager, ana, ben, addShift, editShift, getRequest } = await createRota(server);
+  const shift = await addShift(ana, '2027-10-02');
+  const report = await reportSick(manager, shift);
+  await editShift(shift, { assigneeId: ben.id });
+  const { requesterId, status, decidedBy } = await getRequest(report);
+  assert.deepEqual([requesterId, status, decidedBy], [ana.id, 'approved', manager.id]);
+});
+
+test('an offer reaches free staff of any department, and nobody sick or working', async () => {
+  const { manager, ana, ben, addUser, addShift, waitForMail } = await createRota(server);
+  const outsider = await addUser('care_staff', { departmentIds: [] });
+  const shift = await addShift(ana, '2027-10-02');
+  await addShift(ben, '2027-10-02');
+  const { related } = await runAction(manager, 'approve', await reportSick(ana, shift));
+  const offered = await manager.post(`/shifts/${shift.id}/offer`, related.shifts[0]);
+
+  assert.equal(offered.recipientCount, 1);
+  assert.equal((await listNotices(outsider))[0].kind, 'offer');
+  await waitForMail(outsider, 'Can you cover a shift?');
+  assert.equal((await postRequest(outsider, 'pickup', shift)).status, 'pending');
+});
+
+test('someone reported sick is not on shift', async () => {
+  const { facility, ana, ben, addShift } = await createRota(server);
+  await reportSick(ana, await addShift(ana, '2027-10-01'));
+  await addShift(ben, '2027-10-01');
+  assert.deepEqual(await listOnShiftUserIds({ db: server.db, facility, now: NOW }), [ben.id]);
+});
+
+test('deactivation opens future shifts and keeps past ones', async () => {
+  const { admin, ana, addShift, listShifts } = await createRota(server);
+  await addShift(ana, '2027-09-30');
+  await addShift(ana, '2027-10-04');
+  await admin.patch(`/users/${ana.id}`, { active: false });
+  assert.deepEqual(
+    (await listShifts('2027-09-30', '2027-10-04')).map(shift => shift.assigneeId),
+    [ana.id, null]
+  );
+});
+
+test('deactivation closes the swaps that the person was asked to take', async () => {
+  const { admin, ana, ben, addShift, getRequest } = await createRota(server);
+  const shift = await addShift(ana, '2027-10-04');
+  const swap = await postRequest(ana, 'swap', shift, { targetUserId: ben.id });
+  await admin.patch(`/users/${ben.id}`, { active: false });
+  assert.equal((await getRequest(swap)).closedReason, 'deactivated');
+});
+
+test('a deactivated person cannot be assigned', async () => {
+  const { admin, ana, addShift } = await createRota(server);
+  await admin.patch(`/users/${ana.id}`, { active: false });
+  await assert.rejects(addShift(ana, '2027-10-04'), { code: 'assignee_inactive' });
+});
