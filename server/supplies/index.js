@@ -1,1 +1,3 @@
-export const createSuppliesArea = () => ({ routes: [] });
+import { supplyRoutes } from './routes.js';
+
+export const createSuppliesArea = () => ({ routes: supplyRoutes });
