@@ -58,3 +58,7 @@ export const listResidentDoses = ({ resident, orders, entries, date, timezone, n
     evaluateDose(dose, { resident, entries: entriesByDoseId[dose.id], now })
   );
 };
+
+/** Whether an evaluated dose is due, but too far ahead to be given on time at `now`. */
+export const isUpcomingDose = ({ result, scheduledAt }, now) =>
+  result === 'due' && getElapsedMinutes(now, scheduledAt) > DOSE_WINDOW_MINUTES;

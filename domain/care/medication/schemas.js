@@ -17,6 +17,8 @@ import {
 
 export const DOSE_RESULTS = ['given', 'refused', 'held', 'missed'];
 
+export const MAX_INTERVAL_HOURS = 7 * 24;
+
 const DOSE_WARNINGS = ['early', 'prn_interval', 'prn_maximum', 'order_changed', 'order_inactive'];
 
 const REQUIRED_ORDER_FIELDS = {
@@ -32,7 +34,7 @@ const OPTIONAL_ORDER_FIELDS = {
   endDate: allowNull(DATE),
   weekdays: allowNull(defineSet(WEEKDAY, 7, 1)),
   intervalDays: allowNull(defineInteger(2, 366)),
-  minIntervalMinutes: allowNull(defineInteger(1, 7 * 24 * 60)),
+  minIntervalMinutes: allowNull(defineInteger(1, MAX_INTERVAL_HOURS * 60)),
   maxDosesPerDay: allowNull(defineInteger(1, 48)),
   instructions: NOTE,
   delegateIds: defineSet(ID, 200),
@@ -54,15 +56,22 @@ export const orderChangeSchema = defineObject(
   }
 );
 
+// A correction to "due" withdraws a record that was made in error.
+const OUTCOME_FIELDS = { result: defineEnum([...DOSE_RESULTS, 'due']), recordedAt: INSTANT };
+
+/** The part of an entry that a person fills in. */
+export const entryFieldsSchema = defineObject(OUTCOME_FIELDS, {
+  note: NOTE,
+  correctsId: allowNull(ID),
+});
+
 export const entrySchema = defineObject(
-  // A correction to "due" withdraws a record that was made in error.
-  { id: ID, medOrderId: ID, result: defineEnum([...DOSE_RESULTS, 'due']), recordedAt: INSTANT },
+  { id: ID, medOrderId: ID, ...OUTCOME_FIELDS },
   {
+    ...entryFieldsSchema.properties,
     date: allowNull(DATE),
     time: allowNull(TIME),
-    note: NOTE,
     allergyConfirmed: BOOLEAN,
-    correctsId: allowNull(ID),
     orderVersion: VERSION,
     explainedWarnings: defineSet(defineEnum(DOSE_WARNINGS), DOSE_WARNINGS.length),
   }

@@ -2,12 +2,10 @@ import difference from 'lodash/difference.js';
 import max from 'lodash/max.js';
 import pickBy from 'lodash/pickBy.js';
 
-import { DAY_MS, getElapsedMinutes } from '../../time.js';
+import { DAY_MS, getElapsedMinutes, isFutureTime } from '../../time.js';
 import { isGivenEntry } from './entries.js';
 import { canRecordDoses } from './orders.js';
 import { DOSE_WINDOW_MINUTES, getTermsAt, isWithinCourse, prescribesDose } from './schedule.js';
-
-const CLOCK_TOLERANCE_MINUTES = 5;
 
 // What a note is taken to explain when a client does not send `explainedWarnings`.
 const DEFAULT_EXPLAINED_WARNINGS = ['early', 'prn_interval', 'prn_maximum'];
@@ -54,6 +52,14 @@ export const listDoseWarnings = ({ entry, order, orderEntries }) => {
   });
 };
 
+const listExplainedWarnings = body => {
+  const { note, result, correctsId, explainedWarnings = DEFAULT_EXPLAINED_WARNINGS } = body;
+  if (!note) return [];
+  // A drug that was given under a stopped order is reviewed whatever the reason.
+  const isNewlyGiven = result === 'given' && !correctsId;
+  return isNewlyGiven ? difference(explainedWarnings, ['order_inactive']) : explainedWarnings;
+};
+
 /** Why a nurse must review an entry that has arrived. `body` is its request. */
 export const listEntryFlags = ({
   entry,
@@ -63,17 +69,13 @@ export const listEntryFlags = ({
   hasAllergyMatch,
   user,
   now,
-}) => {
-  const explainedWarnings = body.note ? (body.explainedWarnings ?? DEFAULT_EXPLAINED_WARNINGS) : [];
-  return [
-    ...listTrueKeys({
-      possible_double_dose: entry.status === 'duplicate',
-      allergy: entry.result === 'given' && hasAllergyMatch && !entry.allergyConfirmedBy,
-      not_delegated: !canRecordDoses(user, order),
-      implausible_time:
-        getElapsedMinutes(now, entry.recordedAt) > CLOCK_TOLERANCE_MINUTES ||
-        getElapsedMinutes(entry.recordedAt, order.createdAt) > CLOCK_TOLERANCE_MINUTES,
-    }),
-    ...difference(listDoseWarnings({ entry, order, orderEntries }), explainedWarnings),
-  ];
-};
+}) => [
+  ...listTrueKeys({
+    possible_double_dose: entry.status === 'duplicate',
+    allergy: entry.result === 'given' && hasAllergyMatch && !entry.allergyConfirmedBy,
+    not_delegated: !canRecordDoses(user, order),
+    implausible_time:
+      isFutureTime(entry.recordedAt, now) || isFutureTime(order.createdAt, entry.recordedAt),
+  }),
+  ...difference(listDoseWarnings({ entry, order, orderEntries }), listExplainedWarnings(body)),
+];

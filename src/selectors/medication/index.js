@@ -1,1 +1,3 @@
-export {};
+export * from './doses.js';
+export * from './entries.js';
+export * from './orders.js';

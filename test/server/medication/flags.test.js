@@ -74,9 +74,13 @@ test('a note does not explain a warning that its author never saw', async () => 
   ]);
 });
 
-test('a queued dose for an order since stopped is flagged', async () => {
+test('a queued dose for an order since stopped is flagged, even with a reason', async () => {
   await ward.changeOrder(order, { status: 'stopped' });
-  const fields = { recordedAt: toLondonInstant('08:20'), note: 'With tea' };
+  const fields = {
+    recordedAt: toLondonInstant('08:20'),
+    note: 'With tea',
+    explainedWarnings: ['order_inactive'],
+  };
   assert.deepEqual(await recordForFlags(order, fields), ['order_inactive']);
 });
 
