@@ -7,14 +7,11 @@ import { startSync } from './sync/index.js';
 
 /** Creates the store, restores its saved state and then starts sync. `started` resolves after. */
 export const createAppStore = ({ device, api }) => {
-  const storage = createChunkedStorage(device.storage);
   const listenerMiddleware = createListenerMiddleware();
 
   // After a failed read or migration, redux-persist would replace the saved value with defaults.
   const isUnreadable = key => store.getState().runtime.unreadableKeys.includes(key);
-  const setItem = async (key, value) => {
-    if (!isUnreadable(key)) await storage.setItem(key, value);
-  };
+  const storage = createChunkedStorage(device.storage, { isReadOnly: isUnreadable });
 
   /** Resolves once the slice `key` is on the phone's storage. Rejects if it cannot be written. */
   const flushStorage = async key => {
@@ -28,7 +25,7 @@ export const createAppStore = ({ device, api }) => {
 
   const services = { api, device, flushStorage };
   const store = configureStore({
-    reducer: createRootReducer({ ...storage, setItem }),
+    reducer: createRootReducer(storage),
     devTools: false,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

@@ -23,8 +23,9 @@ const listChunkKeys = (key, chunkCount) => times(chunkCount, index => `${key}:${
 /**
  * The storage engine for redux-persist. `key` holds a chunk count, and `key:0`, `key:1`... hold the
  * value. Each write is one transaction, and writes run in order.
+ * Writes to a read-only key are skipped.
  */
-export const createChunkedStorage = deviceStorage => {
+export const createChunkedStorage = (deviceStorage, { isReadOnly }) => {
   const runExclusive = createMutex();
   const failedValues = new Map();
 
@@ -38,6 +39,7 @@ export const createChunkedStorage = deviceStorage => {
   };
 
   const writeValue = async (key, value) => {
+    if (isReadOnly(key)) return;
     failedValues.set(key, value);
     const chunks = splitValue(value);
     // Chunks left from a longer value are emptied, so that no cleared record stays on the phone.

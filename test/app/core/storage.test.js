@@ -6,7 +6,7 @@ const LARGE_VALUE = `a${'😀'.repeat(400_000)}${'투'.repeat(400_000)}`;
 
 const setUpStorage = async () => {
   const device = createMemoryDevice();
-  const storage = createChunkedStorage(device.storage);
+  const storage = createChunkedStorage(device.storage, { isReadOnly: () => false });
   await storage.setItem('key', LARGE_VALUE);
   return { storage, listValues: () => [...device.storedValues.values()] };
 };
