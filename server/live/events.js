@@ -1,7 +1,7 @@
 export const EVENT_CHANNEL = 'wardlark_events';
 
 // A NOTIFY payload is limited to 8,000 bytes, which holds about 200 UUIDs.
-const MAX_IDS_PER_LIST = 90;
+export const MAX_IDS_PER_LIST = 90;
 
 /** Sends `event`, which has a `type`, to every server process when the transaction commits. */
 export const publishEvent = ({ db }, event) =>

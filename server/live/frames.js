@@ -1,5 +1,6 @@
 import { ApiError, assertPermission, parseBody } from '../../domain/index.js';
 import { toApiError } from '../http/index.js';
+import { dropConnection } from './connections.js';
 
 const PAUSE_AT_PENDING_COUNT = 256;
 const RESUME_AT_PENDING_COUNT = 64;
@@ -43,6 +44,8 @@ export const readFrames = (connection, eventsByType, log) => {
       const apiError = toApiError(error, log);
       const { status } = apiError;
       socket.send(JSON.stringify({ type: 'error', clientId, status, ...apiError.toJSON() }));
+      // The client will send this frame again, so its later frames must not overtake it.
+      if (status >= 500) dropConnection(connection);
     } finally {
       pendingCount -= 1;
       if (pendingCount === RESUME_AT_PENDING_COUNT) socket.resume();

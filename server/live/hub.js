@@ -1,19 +1,24 @@
 import { EventEmitter } from 'node:events';
 
 import { CLOSE_CODES, hasPermission } from '../../domain/index.js';
+import { dropConnection, sendFrames } from './connections.js';
 import { startListener } from './listener.js';
 
 const createConnectionIndex = () => {
   const connectionsByKey = new Map();
+  const get = key => connectionsByKey.get(key) ?? [];
+  const list = keys => keys.flatMap(key => [...get(key)]);
   return {
-    get: key => connectionsByKey.get(key) ?? [],
+    get,
+    list,
+    has: key => connectionsByKey.has(key),
     add: (key, connection) =>
       connectionsByKey.set(key, (connectionsByKey.get(key) ?? new Set()).add(connection)),
     remove: (key, connection) => {
       connectionsByKey.get(key).delete(connection);
       if (connectionsByKey.get(key).size === 0) connectionsByKey.delete(key);
     },
-    listAll: () => [...connectionsByKey.values()].flatMap(connections => [...connections]),
+    listAll: () => list([...connectionsByKey.keys()]),
   };
 };
 
@@ -27,19 +32,27 @@ const isInAudience = (user, { userIds, permission }) =>
 export const createLiveHub = async ({ settings, log }) => {
   const byUser = createConnectionIndex();
   const byFacility = createConnectionIndex();
-  const events = new EventEmitter({ captureRejections: true });
+  const events = new EventEmitter();
   let accessVersion = 0;
 
-  events.on('error', error => log.error({ err: error }, 'Event handler failed'));
+  const subscribe = (type, handler) =>
+    events.on(type, async event => {
+      try {
+        await handler(event);
+      } catch (error) {
+        log.error({ err: error }, `Handler of event ${type} failed`);
+        byFacility.get(event.facilityId).forEach(dropConnection);
+      }
+    });
 
-  events.on('records.changed', ({ type, facilityId, resource, ids, audience }) => {
-    const frame = JSON.stringify({ type, resource, ids });
-    for (const { socket, user } of byFacility.get(facilityId)) {
-      if (!audience || isInAudience(user, audience)) socket.send(frame);
-    }
+  subscribe('records.changed', ({ type, facilityId, resource, ids, audience }) => {
+    const connections = [...byFacility.get(facilityId)].filter(
+      ({ user }) => !audience || isInAudience(user, audience)
+    );
+    sendFrames(connections, [{ type, resource, ids }]);
   });
 
-  events.on('access.changed', event => {
+  subscribe('access.changed', event => {
     accessVersion += 1;
     for (const { socket, sessionId } of byUser.get(event.userId)) {
       if (!event.sessionId || event.sessionId === sessionId) socket.close(CLOSE_CODES.UNAUTHORIZED);
@@ -53,14 +66,20 @@ export const createLiveHub = async ({ settings, log }) => {
     // Events are lost while the listener is down. A phone that reconnects catches up by itself.
     onDisconnect: () => {
       accessVersion += 1;
-      for (const { socket } of byFacility.listAll()) socket.close(CLOSE_CODES.TRY_AGAIN);
+      byFacility.listAll().forEach(dropConnection);
+      events.emit('listener.disconnected', {});
     },
   });
 
   return {
-    /** Calls `handler` with each published event of this `type`, in commit order. */
-    subscribe: (type, handler) => events.on(type, handler),
-    getUserConnections: byUser.get,
+    /**
+     * Calls `handler` with each published event of this `type`, in commit order. If it fails,
+     * the connections of the event's `facilityId` are dropped, so that their clients catch up.
+     */
+    subscribe,
+    isUserConnected: byUser.has,
+    isFacilityConnected: byFacility.has,
+    sendToUsers: (userIds, frames) => sendFrames(byUser.list(userIds), frames),
     /** Changes whenever an authentication result may have become stale. */
     getAccessVersion: () => accessVersion,
     isListening: listener.isConnected,

@@ -3,7 +3,6 @@ import { readFrames } from './frames.js';
 
 const PING_INTERVAL_MS = 30_000;
 
-// Also bounds the memory that a phone which has stopped reading can hold.
 const terminateWhenUnresponsive = socket => {
   let isAwaitingPong = false;
   const timer = setInterval(() => {

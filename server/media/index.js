@@ -1,6 +1,4 @@
-import { mkdir } from 'node:fs/promises';
-
-export const createMediaStore = async directory => {
-  await mkdir(directory, { recursive: true });
-  return { directory };
-};
+export * from './download.js';
+export * from './inspection.js';
+export * from './multipart.js';
+export * from './store.js';
