@@ -17,6 +17,7 @@ export const ListRow = ({
   index = 0,
   onPress,
   chevron = Boolean(onPress),
+  children,
   ...props
 }) => {
   const { handlePress } = useAsyncPress(onPress);
@@ -28,6 +29,7 @@ export const ListRow = ({
       <Column grow gap="none">
         <Text variant="strong">{title}</Text>
         {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+        {children}
       </Column>
       {trailing}
       {chevron && <Icon name="chevron-right" />}
