@@ -13,5 +13,6 @@ module.exports = {
   testMatch: ['<rootDir>/test/app/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/failOnConsoleError.js'],
   testTimeout: 60_000,
 };

@@ -52,7 +52,7 @@ export const createMemoryServer = () => {
     const { permission, schema, prepare } = WRITES[resource];
     assertPermission(user, permission);
     const body = parseBody(schema, cloneDeep(rawBody));
-    const context = { database, facility, user, now: new Date().toISOString() };
+    const context = { database, facility, user };
     return (
       database.findRecord(resource, body.id) ??
       database.saveRecord(resource, prepare(context, body))

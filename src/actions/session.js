@@ -1,4 +1,11 @@
-import { languageChosen, serverChosen, signedIn, signedOut } from '../reducers/index.js';
+import {
+  languageChosen,
+  serverChosen,
+  signedIn,
+  signedOut,
+  signInSettled,
+  signInStarted,
+} from '../reducers/index.js';
 import { selectAccountId } from '../selectors/index.js';
 import { DOWNLOADS_DIRECTORY, writeRecord } from './requests.js';
 
@@ -7,8 +14,13 @@ const startSession =
   async (dispatch, getState, { api, device }) => {
     // A download can finish after the previous person has signed out.
     await device.files.remove(DOWNLOADS_DIRECTORY);
-    const { accountId, user } = await api.signIn(serverUrl, path, body);
-    dispatch(signedIn({ serverUrl, accountId, user }));
+    dispatch(signInStarted());
+    try {
+      const { accountId, user } = await api.signIn(serverUrl, path, body);
+      dispatch(signedIn({ serverUrl, accountId, user }));
+    } finally {
+      dispatch(signInSettled());
+    }
   };
 
 export const signIn = values => startSession('/auth/login', values);

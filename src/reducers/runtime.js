@@ -9,6 +9,7 @@ export const runtimeSlice = createSlice({
   initialState: {
     isStarted: false,
     isForeground: true,
+    isSigningIn: false,
     now: null,
     hasNetwork: true,
     socketStatus: 'connecting',
@@ -26,6 +27,12 @@ export const runtimeSlice = createSlice({
     },
     appForegrounded: state => {
       state.isForeground = true;
+    },
+    signInStarted: state => {
+      state.isSigningIn = true;
+    },
+    signInSettled: state => {
+      state.isSigningIn = false;
     },
     clockTicked: (state, { payload }) => {
       state.now = payload;
@@ -69,6 +76,8 @@ export const {
   appStarted,
   appBackgrounded,
   appForegrounded,
+  signInStarted,
+  signInSettled,
   clockTicked,
   networkChanged,
   socketOpened,

@@ -12,6 +12,8 @@ export const startTokenCleanup = ({ getState, listen, api }) => {
     const state = getState();
     return (
       accountId !== selectAccountId(state) &&
+      // A new token reaches the keychain before its account reaches the store.
+      !state.runtime.isSigningIn &&
       !selectHasUnreadableState(state) &&
       !selectUnsentWork(state).some(work => work.accountId === accountId)
     );
