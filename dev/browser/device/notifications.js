@@ -5,7 +5,10 @@ let timers = [];
 const show = async ({ id, title, body, target }) => {
   if (Notification.permission !== 'granted') return;
   const notification = new Notification(title, { body, tag: id });
-  notification.onclick = () => pressListeners.forEach(listener => listener(target));
+  notification.onclick = () => {
+    notification.close();
+    if (target) pressListeners.forEach(listener => listener({ ...target }));
+  };
   shownNotifications.set(id, notification);
 };
 
