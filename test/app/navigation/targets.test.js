@@ -24,9 +24,8 @@ const renderApp = async ({ isSignedIn, initialUrl = null }) => {
 };
 
 const openLink = async url => {
-  const [, listener] = Linking.addEventListener.mock.lastCall;
   await act(async () => {
-    listener({ url });
+    for (const [, listener] of Linking.addEventListener.mock.calls) listener({ url });
   });
   await finishTransitions();
 };
@@ -45,6 +44,7 @@ const pressButton = async name => {
 const queryHeading = name => screen.queryByRole('heading', { name });
 
 beforeEach(() => {
+  Linking.addEventListener.mockClear();
   jest.useFakeTimers({ advanceTimers: true });
 });
 
