@@ -1,6 +1,5 @@
-import { addDays, addMinutes, getLocalDate, resolveWallTime } from '../index.js';
+import { addDays, addMinutes, getLocalDate, isFutureTime, resolveWallTime } from '../index.js';
 
-const CLOCK_TOLERANCE_MINUTES = 5;
 const DEFAULT_SHIFT_MINUTES = 8 * 60;
 
 export const isReviewDue = (plan, today) => plan.status === 'active' && plan.reviewDate < today;
@@ -19,21 +18,21 @@ export const getPeriodStarts = (now, timezone, shifts) => {
   };
 };
 
+export const getLogStatus = ({ outcome }) => (outcome === 'not_done' ? 'not_done' : 'done');
+
 /** Returns due, done or not_done, or null for a PRN intervention, which is never due. */
 export const getInterventionStatus = ({ frequency, text }, latestLog, periodStarts) => {
   if (frequency === 'prn') return null;
   // A log of an earlier text is not evidence that the current instruction was carried out.
   const isLogCurrent =
     latestLog?.interventionText === text && latestLog.effectiveAt >= periodStarts[frequency];
-  if (!isLogCurrent) return 'due';
-  return latestLog.outcome === 'not_done' ? 'not_done' : 'done';
+  return isLogCurrent ? getLogStatus(latestLog) : 'due';
 };
 
 /** The anomalies of a log received at `now`. None of them prevents it from being stored. */
 export const listLogFlags = ({ log, intervention, plan, now }) => {
   const isTimeImplausible =
-    log.at > addMinutes(now, CLOCK_TOLERANCE_MINUTES) ||
-    log.at < addMinutes(intervention.createdAt, -CLOCK_TOLERANCE_MINUTES);
+    isFutureTime(log.at, now) || isFutureTime(intervention.createdAt, log.at);
   const isPlanChanged =
     plan.status === 'closed' || intervention.removed || log.interventionText !== intervention.text;
   return [isTimeImplausible && 'implausible_time', isPlanChanged && 'plan_changed'].filter(Boolean);

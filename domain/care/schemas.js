@@ -34,8 +34,11 @@ export const awaySchema = defineObject({ until: INSTANT });
 const INTERVENTION = { text: defineText(500), frequency: defineEnum(FREQUENCIES) };
 export const newInterventionSchema = defineObject({ carePlanId: ID, ...INTERVENTION }, { id: ID });
 export const interventionChangeSchema = defineObject({}, INTERVENTION);
+
+const OUTCOME = defineEnum(OUTCOMES);
+export const outcomeSchema = defineObject({ outcome: OUTCOME }, { note: NOTE });
 export const interventionLogSchema = defineObject(
-  { id: ID, interventionId: ID, at: INSTANT, outcome: defineEnum(OUTCOMES) },
+  { id: ID, interventionId: ID, at: INSTANT, outcome: OUTCOME },
   { note: NOTE, interventionText: INTERVENTION.text }
 );
 

@@ -10,7 +10,7 @@ import {
 } from '../../domain/care/index.js';
 import { BOOLEAN, DATE, defineEnum, defineListQuery, ID } from '../../domain/index.js';
 import { getRecord, listPage, queryTable } from '../database/index.js';
-import { createCarePlan, updateCarePlan } from './carePlans.js';
+import { createCarePlan, getCarePlan, updateCarePlan } from './carePlans.js';
 import { createInterventionLog, listInterventionLogs } from './interventionLogs.js';
 import { createIntervention, updateIntervention } from './interventions.js';
 
@@ -27,9 +27,9 @@ export const carePlanRoutes = [
   {
     method: 'GET',
     url: '/care-plans/:id',
-    summary: 'Get a care plan',
+    summary: 'Get a care plan with its interventions',
     permission: 'care.read',
-    handler: (context, { params }) => getRecord(context, 'carePlans', params.id),
+    handler: (context, { params }) => getCarePlan(context, params.id),
   },
   {
     method: 'POST',

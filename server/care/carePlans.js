@@ -11,6 +11,12 @@ import { assertResidentActive, lockResident } from './residents.js';
 const listInterventions = (context, carePlanId) =>
   queryTable(context, 'interventions').where({ carePlanId }).orderBy(['position', 'id']);
 
+/** The plan is read first, so its `version` is never newer than the interventions returned. */
+export const getCarePlan = async (context, id) => {
+  const plan = await getRecord(context, 'carePlans', id);
+  return { ...plan, interventions: await listInterventions(context, id).where({ removed: false }) };
+};
+
 /** Locks the plan through its resident, and reads it with all its interventions. */
 export const lockCarePlan = async (context, id) => {
   const { residentId } = await getRecord(context, 'carePlans', id);

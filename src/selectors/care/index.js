@@ -1,1 +1,3 @@
+export * from './appointments.js';
+export * from './carePlans.js';
 export * from './residents.js';

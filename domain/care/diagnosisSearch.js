@@ -1,0 +1,42 @@
+// A substring scan in list order. On the full code set, a scoring search library needs hundreds of
+// milliseconds for a short prefix, and its scores do not put the common codes first.
+import deburr from 'lodash/deburr.js';
+import partition from 'lodash/partition.js';
+
+const MAX_RESULT_COUNT = 50;
+
+// The letter that a British spelling adds: anaemia, oedema, tumour.
+const BRITISH_LETTER_PATTERN = /a(?=e)|o(?=e(?!s?\b))|(tumo|behavio)u/g;
+
+const normalizePhrase = text =>
+  deburr(text)
+    .toLowerCase()
+    .replace(/[.'’]/g, '')
+    .replace(BRITISH_LETTER_PATTERN, '$1')
+    .replace(/[\s!-/:-@[-`{-~]+/g, ' ')
+    .trim();
+
+/** `rows` are `[code, title, ...terms]`, the most common first. */
+export const createDiagnosisIndex = rows =>
+  rows.map(row => ({
+    code: row[0],
+    title: row[1],
+    phrases: `| ${row.map(normalizePhrase).join(' | ')} |`,
+  }));
+
+/**
+ * Lists the `{ code, title }` of entries in which each word of `searchText` begins a word. An
+ * entry whose code, title or term equals `searchText` comes first, and the rest keep their order.
+ */
+export const searchDiagnoses = (index, searchText) => {
+  const phrase = normalizePhrase(searchText);
+  // Without its final s, a plural is a prefix of both forms.
+  const prefixes = phrase.split(' ').map(word => ` ${word.replace(/(...)s$/, '$1')}`);
+  const matches = index.filter(({ phrases }) => prefixes.every(prefix => phrases.includes(prefix)));
+  const exactPhrase = `| ${phrase} |`;
+  const [exact, partial] = partition(matches, ({ phrases }) => phrases.includes(exactPhrase));
+  return exact
+    .concat(partial)
+    .slice(0, MAX_RESULT_COUNT)
+    .map(({ code, title }) => ({ code, title }));
+};
