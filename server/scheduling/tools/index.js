@@ -1,1 +1,11 @@
-export const createRotaToolsArea = () => ({ routes: [] });
+import { revokeCalendarFeed } from './calendarFeeds.js';
+import { rotaToolRoutes } from './routes.js';
+
+export const createRotaToolsArea = () => ({
+  routes: rotaToolRoutes,
+  hooks: {
+    onUserChange: async (context, { before, after }) => {
+      if (before?.active && !after.active) await revokeCalendarFeed(context, after.id);
+    },
+  },
+});

@@ -1,0 +1,57 @@
+import { createSynonymLookup, hasValue } from './cells.js';
+import { readDates } from './dates.js';
+import { askForRole, createIdResolver, findRole } from './matching.js';
+import { ANSWERS } from './schemas.js';
+import { createTimesReader } from './shiftCodes.js';
+
+const findPlaceholder = createSynonymLookup({
+  open: 'open, open shift, open shifts, unassigned, vacant, sin asignar, vacante',
+});
+
+const createAssigneeResolver = (users, { isGrid, review }) => {
+  const resolveId = createIdResolver(review, 'person', users, [ANSWERS.OPEN]);
+  const idsByEmail = new Map(users.map(({ email, id }) => [email, id]));
+  return ({ name, email }) => {
+    if (hasValue(email)) return idsByEmail.get(email.text.toLowerCase()) ?? resolveId(email);
+    // An empty name is an open shift in a list, but in a grid it is often a merged cell.
+    if (!name.text) return isGrid ? review.reportProblem('missing_name', name) : ANSWERS.OPEN;
+    if (findPlaceholder(name.text)) return ANSWERS.OPEN;
+    return idsByEmail.get(name.text.toLowerCase()) ?? resolveId(name);
+  };
+};
+
+/**
+ * The shifts that a layout's entries describe, as `{ cell, date, startTime, endTime, isTyped,
+ * endDate, assigneeId, departmentId, role, isRoleStated }`. Unresolved entries are left out.
+ */
+export const resolveEntries = (
+  { entries, dateCells, isGrid },
+  { departmentId, users, departments, shiftTypes, today, review }
+) => {
+  const datesByCell = readDates(dateCells, { isSequence: isGrid, today, review });
+  const readTimes = createTimesReader(shiftTypes, review);
+  const resolveAssignee = createAssigneeResolver(users, { isGrid, review });
+  const resolveDepartment = createIdResolver(review, 'department', departments);
+  const rolesById = new Map(users.map(({ id, role }) => [id, role]));
+
+  const resolveRole = ({ role, name }, assigneeId) => {
+    if (hasValue(role)) return findRole(role.text) ?? askForRole(review, role);
+    return rolesById.get(assigneeId) ?? askForRole(review, { ...(role ?? name), text: '' });
+  };
+
+  return entries.flatMap(entry => {
+    const assignee = resolveAssignee(entry);
+    const timesList = assignee ? readTimes(entry) : [];
+    if (timesList.length === 0) return [];
+    const shift = {
+      assigneeId: assignee === ANSWERS.OPEN ? null : assignee,
+      date: datesByCell.get(entry.date),
+      endDate: datesByCell.get(entry.endDate),
+      departmentId: hasValue(entry.department) ? resolveDepartment(entry.department) : departmentId,
+      role: resolveRole(entry, assignee),
+      isRoleStated: hasValue(entry.role) || assignee === ANSWERS.OPEN,
+    };
+    const isResolved = shift.date && shift.departmentId && shift.role;
+    return isResolved ? timesList.map(times => ({ ...shift, ...times })) : [];
+  });
+};

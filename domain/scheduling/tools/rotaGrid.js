@@ -1,0 +1,121 @@
+import maxBy from 'lodash/maxBy.js';
+import pick from 'lodash/pick.js';
+import range from 'lodash/range.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { getCell, hasValue } from './cells.js';
+import {
+  assertColumn,
+  findField,
+  getNameColumn,
+  HEADER_SEARCH_ROW_COUNT,
+  isDataRow,
+  listUnusedHeadings,
+  mapColumns,
+  readFields,
+} from './columns.js';
+import { isDateLike } from './dates.js';
+
+const PERSON_FIELDS = ['name', 'firstName', 'lastName', 'email', 'role', 'department'];
+const WEEKDAY_INITIALS_PATTERN = /MTWTF|LM[MX]JV/i;
+// A title has at most two dates side by side.
+const CERTAIN_DATE_RUN_LENGTH = 3;
+
+const hasDigit = ({ text }) => /\d/.test(text);
+
+const measureDateRun = cells => {
+  let runLength = 0;
+  let maxRunLength = 0;
+  for (const { text } of cells.filter(hasValue)) {
+    runLength = isDateLike(text) ? runLength + 1 : 0;
+    maxRunLength = Math.max(maxRunLength, runLength);
+  }
+  return Math.min(maxRunLength, CERTAIN_DATE_RUN_LENGTH);
+};
+
+/** The first row of dates, if any. */
+export const findGridHeader = cellRows =>
+  maxBy(
+    cellRows.slice(0, HEADER_SEARCH_ROW_COUNT).filter(isDataRow),
+    cells => measureDateRun(cells) || undefined
+  );
+
+/** Every column from the first to the last of the row's dates and of `knownColumns`. */
+const listDayColumns = (cells, knownColumns = []) => {
+  const columns = [
+    ...knownColumns,
+    ...cells.filter(({ text }) => isDateLike(text)).map(({ column }) => column),
+  ];
+  return range(Math.min(...columns), Math.max(...columns) + 1);
+};
+
+/** Joins a heading of two rows, such as "Mon" above "4 Oct". */
+const mergeDateCells = (upper, lower) => {
+  const isComplementary = upper && hasDigit(upper) !== hasDigit(lower);
+  const [weekday, date] = isComplementary ? sortBy([upper, lower], hasDigit) : [];
+  const joined = date && { ...date, text: `${weekday.text} ${date.text}`.trim() };
+  return [joined, lower, upper].find(cell => cell && isDateLike(cell.text)) ?? lower;
+};
+
+/** A row of dates or weekdays. A person's row can hold numbers too, but it has their name. */
+const isHeadingRow = (dayCells, nameCell) => {
+  const texts = dayCells.filter(hasValue).map(cell => cell.text);
+  const hasName = hasValue(nameCell) && !findField(nameCell.text);
+  const dateTexts = texts.filter(
+    text => !(hasName && /^\d\d?([.,]\d+)?$/.test(text)) && isDateLike(text)
+  );
+  return (
+    new Set(dateTexts).size >= Math.min(7, Math.floor(texts.length / 2) + 1) ||
+    WEEKDAY_INITIALS_PATTERN.test(texts.join(''))
+  );
+};
+
+/** Without a name heading, the names are in the most varied column left of the dates. */
+const findPersonColumns = (cellRows, headerRow, firstDayColumn) => {
+  const headingCells = cellRows.slice(Math.max(0, headerRow - 2), headerRow + 1).flat();
+  const columns = pick(mapColumns([...cellRows[headerRow - 1], ...headingCells]), PERSON_FIELDS);
+  if (getNameColumn(columns)) return columns;
+  const countNames = column =>
+    new Set(cellRows.slice(headerRow).map(cells => cells[column - 1]?.text.replace(/\d/g, '')))
+      .size;
+  return { ...columns, name: maxBy(range(1, firstDayColumn), countNames) };
+};
+
+/** Reads names down and dates across. A later row of dates starts another table. */
+export const readGrid = (cellRows, header) => {
+  let headingRow = header[0].row;
+  let dayColumns = listDayColumns(header);
+  const columns = findPersonColumns(cellRows, headingRow, dayColumns[0]);
+  assertColumn(getNameColumn(columns), 'name');
+
+  const entries = [];
+  const dateRows = [dayColumns.map(column => getCell(header, column))];
+  for (const cells of cellRows.slice(headingRow).filter(isDataRow)) {
+    const fields = readFields(cells, columns);
+    if (
+      isHeadingRow(
+        dayColumns.map(column => getCell(cells, column)),
+        fields.name
+      )
+    ) {
+      const upperCells = headingRow === cells[0].row - 1 ? dateRows.pop() : [];
+      const findUpperCell = column => upperCells.find(cell => cell.column === column);
+      headingRow = cells[0].row;
+      dayColumns = listDayColumns(cells, dayColumns);
+      dateRows.push(
+        dayColumns.map(column => mergeDateCells(findUpperCell(column), getCell(cells, column)))
+      );
+    } else {
+      const dates = dateRows.at(-1).filter(({ column }) => hasValue(cells[column - 1]));
+      entries.push(...dates.map(date => ({ ...fields, date, shift: cells[date.column - 1] })));
+    }
+  }
+
+  const usedDateCells = new Set(entries.map(({ date }) => date));
+  return {
+    isGrid: true,
+    entries,
+    dateCells: dateRows.flat().filter(cell => hasValue(cell) || usedDateCells.has(cell)),
+    unusedHeadings: listUnusedHeadings(header, [...Object.values(columns), ...dayColumns]),
+  };
+};

@@ -1,0 +1,5 @@
+import { parentPort, workerData } from 'node:worker_threads';
+
+import { proposeAssignments } from '../../../domain/scheduling/tools/fill.js';
+
+parentPort.postMessage(proposeAssignments(workerData));

@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays, getInstantRange, getLocalDate } from '../../../domain/index.js';
+import { planRotaImport, readRota } from '../../../domain/scheduling/tools/index.js';
+import { getRecord, queryTable } from '../../database/index.js';
+import { loadWorkloads, lockRota, queryShiftsStarting, saveShifts } from '../index.js';
+import { assertPreviewed, completePreview } from './previews.js';
+
+export const previewRotaImport = async (context, body) => {
+  const { facility, now } = context;
+  await getRecord(context, 'departments', body.departmentId);
+  const rota = readRota(body, {
+    today: getLocalDate(now, facility.timezone),
+    users: await queryTable(context, 'users').orderBy(['name', 'id']),
+    departments: await queryTable(context, 'departments').orderBy('name'),
+    shiftTypes: await queryTable(context, 'shiftTypes').orderBy('name'),
+  });
+  const span = getInstantRange(rota.range.from, addDays(rota.range.to, 1), facility.timezone);
+  const plan = planRotaImport(rota, {
+    facility,
+    storedShifts: await queryShiftsStarting(context, rota.range).orderBy('id'),
+    workloads: await loadWorkloads(context, span),
+  });
+  return completePreview({ ...plan, ...rota.range });
+};
+
+/** Adds the file's new shifts as drafts of one batch, so that the import can be undone. */
+export const importRota = async (context, body) => {
+  await lockRota(context);
+  const preview = await previewRotaImport(context, body);
+  assertPreviewed(preview, body.digest);
+  const batchId = randomUUID();
+  const edits = preview.items
+    .filter(({ outcome }) => outcome === 'added')
+    .map(({ shift }) => ({ after: { ...shift, draft: true, batchId } }));
+  await saveShifts(context, 'import', edits);
+  return { ...preview.counts, from: preview.from, to: preview.to, batchId };
+};

@@ -1,0 +1,42 @@
+import union from 'lodash/union.js';
+
+import { planStaffImport, toMatchKey } from '../../../domain/scheduling/tools/index.js';
+import { createDepartment, inviteUser, updateUser } from '../../accounts/index.js';
+import { acquireLock, queryTable } from '../../database/index.js';
+import { assertPreviewed, completePreview } from './previews.js';
+
+export const previewStaffImport = async (context, body) => {
+  const emails = body.rows
+    .flat()
+    .filter(text => text.includes('@'))
+    .map(text => text.toLowerCase());
+  const stored = {
+    caller: context.user,
+    users: await queryTable(context, 'userRecords'),
+    departments: await queryTable(context, 'departments').orderBy('name'),
+    takenEmails: await context
+      .db('users')
+      .whereRaw('email = any(?)', [emails])
+      .whereNot({ facilityId: context.facility.id })
+      .pluck('email'),
+  };
+  return completePreview(planStaffImport(body, stored));
+};
+
+export const importStaff = async (context, body) => {
+  await acquireLock(context, 'users');
+  const preview = await previewStaffImport(context, body);
+  assertPreviewed(preview, body.digest);
+
+  const newIdsByKey = new Map();
+  for (const name of preview.newDepartmentNames) {
+    newIdsByKey.set(toMatchKey(name), (await createDepartment(context, { name })).id);
+  }
+  for (const { outcome, userId, changes, newDepartmentNames } of preview.items) {
+    const newIds = newDepartmentNames.map(name => newIdsByKey.get(toMatchKey(name)));
+    const departmentIds = changes.departmentIds && union(changes.departmentIds, newIds);
+    if (outcome === 'added') await inviteUser(context, { ...changes, departmentIds });
+    if (outcome === 'updated') await updateUser(context, userId, { ...changes, departmentIds });
+  }
+  return preview.counts;
+};

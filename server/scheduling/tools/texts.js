@@ -1,0 +1,42 @@
+/** The wording of exports and of the calendar feed, by language. */
+export const TEXTS = {
+  en: {
+    locale: 'en-GB',
+    roles: { admin: 'Administrator', manager: 'Manager', nurse: 'Nurse', care_staff: 'Care staff' },
+    csvHeadings: ['Date', 'Start', 'End', 'Shift', 'Name', 'Email', 'Role', 'Department', 'Status'],
+    shift: 'Shift',
+    openShifts: 'Open shifts',
+    timeOff: 'Time off',
+    draft: 'Draft',
+    published: 'Published',
+    formatFooter: time => `As of ${time}. Wardlark has the latest rota.`,
+    formatPageNumber: (number, count) => `Page ${number} of ${count}`,
+  },
+  es: {
+    locale: 'es',
+    roles: {
+      admin: 'Administración',
+      manager: 'Responsable',
+      nurse: 'Enfermería',
+      care_staff: 'Auxiliar',
+    },
+    csvHeadings: [
+      'Fecha',
+      'Inicio',
+      'Fin',
+      'Turno',
+      'Nombre',
+      'Correo',
+      'Puesto',
+      'Departamento',
+      'Estado',
+    ],
+    shift: 'Turno',
+    openShifts: 'Turnos sin asignar',
+    timeOff: 'Libre',
+    draft: 'Borrador',
+    published: 'Publicado',
+    formatFooter: time => `A fecha de ${time}. El cuadrante al día está en Wardlark.`,
+    formatPageNumber: (number, count) => `Página ${number} de ${count}`,
+  },
+};
