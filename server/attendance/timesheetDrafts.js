@@ -1,0 +1,48 @@
+import groupBy from 'lodash/groupBy.js';
+
+import { listUncoveredSpans } from '../../domain/attendance/index.js';
+import { getInstantRange } from '../../domain/index.js';
+import { queryTable } from '../database/index.js';
+
+const PERIOD_SETTINGS = ['payPeriod', 'payPeriodAnchor', 'timezone'];
+
+const listUserIdsWithEntries = (context, { start, end }) =>
+  queryTable(context, 'timeEntries')
+    .where('clockIn', '>=', start)
+    .where('clockIn', '<', end)
+    .groupBy('userId')
+    .orderBy('userId')
+    .pluck('user_id');
+
+/**
+ * Adds a draft for each part of the pay period that none of a person's timesheets covers.
+ * Without `userId`, it does so for everyone who has an entry in the period.
+ */
+export const createMissingDrafts = async (context, { from, to }, userId) => {
+  const { id: facilityId, timezone } = context.facility;
+  const range = getInstantRange(from, to, timezone);
+  const userIds = userId ? [userId] : await listUserIdsWithEntries(context, range);
+  const timesheets = await queryTable(context, 'timesheets')
+    .whereIn('userId', userIds)
+    .where('end', '>', range.start)
+    .where('start', '<', range.end)
+    .select('userId', 'start', 'end');
+
+  const timesheetsByUser = groupBy(timesheets, 'userId');
+  const drafts = userIds.flatMap(id =>
+    listUncoveredSpans(range, timesheetsByUser[id] ?? [], timezone).map(span => ({
+      ...span,
+      facilityId,
+      userId: id,
+    }))
+  );
+  // A concurrent request may have added the same drafts.
+  if (drafts.length > 0) await context.db('timesheets').insert(drafts).onConflict().ignore();
+};
+
+/** Drafts are made again from the new settings. Every other timesheet keeps its span. */
+export const deleteOutdatedDrafts = async (context, { before, after }) => {
+  if (PERIOD_SETTINGS.some(name => before[name] !== after[name])) {
+    await queryTable(context, 'timesheets').where({ status: 'draft' }).delete();
+  }
+};

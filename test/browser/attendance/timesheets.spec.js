@@ -1,0 +1,110 @@
+import { readFile } from 'node:fs/promises';
+
+import {
+  clockIn,
+  getTimesheet,
+  parseWallTime,
+  PAY_SETTINGS,
+  recordEntry,
+  submitTimesheet,
+} from '../../server/attendance/support.js';
+import { checkScreen, expect, test } from '../support/fixtures.js';
+
+const createSite = async server => {
+  server.clock.set(parseWallTime('10-18 09:00'));
+  const site = await server.createFacility(PAY_SETTINGS);
+  const carer = await site.addUser('care_staff', { name: 'Tomas Berg' });
+  await recordEntry(carer, '10-17 20:00', '10-18 08:00');
+  return { ...site, carer };
+};
+
+test('a submitted timesheet is returned with a comment', async ({ server, openPhone }) => {
+  const { carer, admin } = await createSite(server);
+  const [phone, managerPhone] = await Promise.all([openPhone(carer), openPhone(admin)]);
+  await phone.openTab('More');
+  await phone.tap('Timesheets');
+  await phone.tap('Previous pay period');
+  await phone.expectText('720 minutes');
+  await phone.tap('Submit');
+
+  await managerPhone.tap('1 timesheet to approve');
+  await managerPhone.tap(/^Tomas Berg/);
+  await managerPhone.tap('Return');
+  await managerPhone.fill('Comment', 'Friday is missing');
+  await checkScreen(managerPhone, 'attendance-return');
+  await managerPhone.tap('Return timesheet');
+
+  await phone.tap('Back');
+  await phone.openTab('Home');
+  await phone.tap(/^Your timesheet was returned/);
+  await phone.expectText('Returned by Ada Admin');
+  await phone.expectText('Friday is missing');
+});
+
+test('a manager approves a timesheet and exports its hours', async ({ server, openPhone }) => {
+  const { carer, admin } = await createSite(server);
+  await submitTimesheet(carer);
+  const phone = await openPhone(admin);
+  await phone.tap('1 timesheet to approve');
+  await phone.tap(/^Tomas Berg/);
+  await phone.expectText('Sun 17 Oct · 20:00 – 08:00 +1');
+  await checkScreen(phone, 'attendance-timesheet');
+  await phone.tap('Approve');
+  await phone.expectText('Approved by Ada Admin');
+
+  await phone.tap('Back');
+  await phone.tap('Team', 'tab');
+  await phone.tap('Previous pay period');
+  await phone.expectText('Approved');
+  await checkScreen(phone, 'attendance-team');
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.tap('Export approved'),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toContain(
+    `"Tomas Berg","${carer.email}","2027-10-04","2027-10-17","720","12.00"`
+  );
+});
+
+test('a manager enters a forgotten clock-out', async ({ server, openPhone }) => {
+  const { carer, admin } = await createSite(server);
+  await clockIn(carer, '10-04 07:00');
+  const phone = await openPhone(admin);
+  await phone.tap('1 clock record to check');
+  await phone.tap(/^Tomas Berg/);
+  await phone.fill('Out', '15:00');
+  await phone.fill('Reason', 'Checked the day book');
+  await checkScreen(phone, 'attendance-entry');
+  await phone.tap('Save');
+  await phone.expectText('Nothing to check');
+  expect((await getTimesheet(carer)).totalMinutes).toBe(720 + 480);
+});
+
+test('a manager adds an overnight entry', async ({ server, openPhone }) => {
+  const phone = await openPhone((await createSite(server)).admin);
+  await phone.openTab('More');
+  await phone.tap('Timesheets');
+  await phone.tap('Team', 'tab');
+  await phone.tap('Previous pay period');
+  await phone.tap('Add entry');
+  await phone.choose('Person', 'Tomas Berg');
+  await phone.fill('Date', '15/10/2027');
+  await phone.fill('In', '22:00');
+  await phone.fill('Out', '06:30');
+  await phone.fill('Reason', 'The phone was charging');
+  await checkScreen(phone, 'attendance-add-entry');
+  await phone.tap('Save');
+  await phone.expectText('20 h 30 min');
+});
+
+test('an administrator changes the pay period', async ({ server, openPhone }) => {
+  const phone = await openPhone((await createSite(server)).admin);
+  await phone.openTab('More');
+  await phone.tap('Pay period');
+  await phone.tap('One month', 'radio');
+  await phone.fill('First day of any one period', '01/10/2027');
+  await checkScreen(phone, 'attendance-pay-period');
+  await phone.tap('Save');
+  await phone.tap('Timesheets');
+  await phone.expectText('Total for 1 – 31 Oct');
+});
