@@ -27,6 +27,8 @@ export const createViteConfig = ({ isDevelopment }) => ({
   logLevel: 'error',
   plugins: [jsxInJsPlugin],
   define: { global: 'globalThis', __DEV__: isDevelopment },
+  // Honours __esModule on a CommonJS default import, as Metro does.
+  legacy: { inconsistentCjsInterop: true },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: EXTENSIONS,
