@@ -1,5 +1,4 @@
-const NO_MESSAGES = [];
-
-export const selectUnsentMessages = () => NO_MESSAGES;
-
-export const selectUnreadCount = () => 0;
+export * from './audio.js';
+export * from './messages.js';
+export * from './outbox.js';
+export * from './rooms.js';

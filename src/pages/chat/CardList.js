@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Button, Card } from '../../widgets/index.js';
+
+/** A card of virtualized rows, for a Page that does not scroll. `empty` is a node. */
+export const CardList = ({ items, renderRow, empty, loadMore = null }) => {
+  const { t } = useTranslation();
+  return (
+    <Card padded={false} style={styles.card}>
+      <FlatList
+        data={items}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        ListEmptyComponent={empty}
+        ListFooterComponent={
+          loadMore && <Button variant="plain" label={t('chat.showMore')} onPress={loadMore} />
+        }
+        initialNumToRender={12}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1 },
+});

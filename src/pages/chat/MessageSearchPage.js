@@ -1,0 +1,83 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { searchQuerySchema } from '../../../domain/chat/index.js';
+import { toQuote } from '../../actions/chat/index.js';
+import { SCREENS } from '../../routes.js';
+import { selectRoomsById } from '../../selectors/chat/index.js';
+import { EmptyState, ListRow, LoadState, Page, SearchField } from '../../widgets/index.js';
+import { CardList } from './CardList.js';
+import { getExcerpt } from './excerpt.js';
+import { useChatFormats } from './useChatFormats.js';
+import { useOpenRoom } from './useOpenRoom.js';
+import { usePagedList } from './usePagedList.js';
+
+const SEARCH_DELAY_MS = 250;
+
+/** Searches the route's `roomId`, or every room when there is none. */
+export const MessageSearchPage = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const openRoom = useOpenRoom();
+  const { formatRoomName, formatSender, formatQuote, formatDateTime } = useChatFormats();
+  const roomId = route.params?.roomId;
+  const roomsById = useSelector(selectRoomsById);
+  const [searchText, setSearchText] = useState('');
+  const [query, setQuery] = useState('');
+  const request = query === '' ? null : { path: '/chat-messages', query: { q: query, roomId } };
+  const { items, loadMore, loadState } = usePagedList(request);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setQuery(searchText.trim()), SEARCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [searchText]);
+
+  // A search of one room returns to it. Any other keeps its results behind the room it opens.
+  const openResult = message =>
+    roomId
+      ? openRoom(roomId, message.seq)
+      : navigation.push(SCREENS.ROOM, { roomId: message.roomId, seq: message.seq });
+
+  const renderRow = (message, index) => (
+    <ListRow
+      index={index}
+      title={getExcerpt(formatQuote(toQuote(message)), query)}
+      subtitle={[
+        formatSender(message.senderId),
+        !roomId && roomsById[message.roomId].name,
+        formatDateTime(message.sentAt),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      onPress={() => openResult(message)}
+    />
+  );
+  const emptyState = request ? (
+    <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />
+  ) : (
+    <EmptyState icon="search" title={t('chat.searchMessages')} message={t('chat.searchHint')} />
+  );
+  return (
+    <Page
+      title={t('common.search')}
+      subtitle={roomsById[roomId] ? formatRoomName(roomsById[roomId]) : t('chat.allRooms')}
+      scroll={false}
+    >
+      <SearchField
+        autoFocus
+        label={t('chat.searchMessages')}
+        maxLength={searchQuerySchema.properties.q.maxLength}
+        value={searchText}
+        onChange={setSearchText}
+      />
+      <LoadState {...loadState}>
+        <CardList
+          items={items.filter(message => roomsById[message.roomId])}
+          renderRow={renderRow}
+          loadMore={loadMore}
+          empty={emptyState}
+        />
+      </LoadState>
+    </Page>
+  );
+};

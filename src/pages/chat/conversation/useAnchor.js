@@ -1,0 +1,80 @@
+import noop from 'lodash/noop.js';
+import { useCallback, useEffect, useState } from 'react';
+import { useStore } from 'react-redux';
+
+import { fetchOlderMessages } from '../../../actions/chat/index.js';
+import { countsAsUnread } from '../../../reducers/index.js';
+import {
+  selectMessage,
+  selectMessages,
+  selectRoom,
+  selectUserId,
+} from '../../../selectors/chat/index.js';
+import { selectIsOffline } from '../../../selectors/index.js';
+import { generateId } from '../../../utilities/index.js';
+
+// The history has no gaps, so scrolling to a message means fetching every later one.
+const MAX_SCROLL_DISTANCE = 1000;
+
+const findFirstUnreadSeq = (state, roomId) => {
+  const { readSeq } = selectRoom(state, roomId) ?? {};
+  return selectMessages(state, roomId).find(
+    message => message.seq > readSeq && countsAsUnread(message, selectUserId(state))
+  )?.seq;
+};
+
+/** Resolves to whether the history holds the message, after fetching it if it is near enough. */
+const fetchThroughMessage = async ({ dispatch, getState }, roomId, seq) => {
+  const isHeld = () => Boolean(selectMessage(getState(), roomId, seq));
+  const isNear = selectRoom(getState(), roomId).lastSeq - seq <= MAX_SCROLL_DISTANCE;
+  if (!isHeld() && isNear && !selectIsOffline(getState())) {
+    await dispatch(fetchOlderMessages(roomId, seq)).catch(noop);
+  }
+  return isHeld();
+};
+
+const createAnchor = (state, roomId, highlightedSeq) => ({
+  key: generateId(),
+  unreadSeq: findFirstUnreadSeq(state, roomId),
+  highlightedSeq,
+});
+
+const createInitialAnchor = (state, room, highlightedSeq) => {
+  const seq = highlightedSeq ?? (room.unread > 0 ? room.readSeq + 1 : null);
+  return seq && !selectMessage(state, room.id, seq)
+    ? { key: generateId(), awaitedSeq: seq }
+    : createAnchor(state, room.id, highlightedSeq);
+};
+
+/**
+ * Decides where a room's list starts: at `initialSeq`, else at the first unread message, else at
+ * the end. `anchor` is `{ key, unreadSeq, highlightedSeq }`, or `{ key, awaitedSeq }` while that
+ * message is fetched. `showMessage(seq)` restarts the list there, or sets `distantSeq` if it cannot.
+ */
+export const useAnchor = (room, initialSeq) => {
+  const store = useStore();
+  const roomId = room.id;
+  const [anchor, setAnchor] = useState(() =>
+    createInitialAnchor(store.getState(), room, initialSeq)
+  );
+  const [distantSeq, setDistantSeq] = useState(null);
+  const { awaitedSeq } = anchor;
+
+  useEffect(() => {
+    if (!awaitedSeq) return;
+    fetchThroughMessage(store, roomId, awaitedSeq).then(isHeld => {
+      setAnchor(createAnchor(store.getState(), roomId, isHeld ? initialSeq : null));
+      if (!isHeld) setDistantSeq(initialSeq);
+    });
+  }, [store, roomId, awaitedSeq, initialSeq]);
+
+  const showMessage = useCallback(
+    async seq => {
+      const isHeld = await fetchThroughMessage(store, roomId, seq);
+      if (isHeld) setAnchor(createAnchor(store.getState(), roomId, seq));
+      else setDistantSeq(seq);
+    },
+    [store, roomId]
+  );
+  return { anchor, showMessage, distantSeq, setDistantSeq };
+};

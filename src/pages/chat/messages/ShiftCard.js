@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { createRecord } from '../../../actions/index.js';
+import { useRecord, useRecordQuery } from '../../../hooks/index.js';
+import { selectUserId } from '../../../selectors/chat/index.js';
+import { selectNow } from '../../../selectors/index.js';
+import { selectPendingRequests } from '../../../selectors/scheduling/index.js';
+import { Button, Column, Row, Tag, Text } from '../../../widgets/index.js';
+import { useChatFormats } from '../useChatFormats.js';
+
+/** The tag that replaces the button, or null while the person can ask for the shift. */
+const useStatusTag = (message, shift, isOver) => {
+  const { t } = useTranslation();
+  const { formatUserName } = useChatFormats();
+  const { isLoading, error } = useRecordQuery('shifts', isOver ? null : { ids: message.shiftId });
+  const ownId = useSelector(selectUserId);
+  const pickups = useSelector(selectPendingRequests).filter(
+    ({ type, shiftId }) => type === 'pickup' && shiftId === message.shiftId
+  );
+
+  if (shift?.status === 'assigned') {
+    const name = formatUserName(shift.assigneeId);
+    const isOwn = shift.assigneeId === ownId;
+    return { tone: 'good', label: isOwn ? t('chat.shiftYours') : t('chat.shiftTaken', { name }) };
+  }
+  if (isOver) return { label: t('chat.shiftOver') };
+  if (!shift && isLoading) return { label: t('common.loading') };
+  if (!shift) return { label: error ? t('common.loadFailed') : t('chat.shiftUnavailable') };
+  if (shift.status === 'cancelled') return { label: t('chat.shiftCancelled') };
+  if (pickups.some(({ requesterId }) => requesterId === ownId)) {
+    return { tone: 'caution', label: t('chat.shiftRequested') };
+  }
+  if (message.senderId === ownId) {
+    return { tone: 'caution', label: t('chat.shiftOffers', { count: pickups.length }) };
+  }
+  return null;
+};
+
+/** An open shift that follows the rota. `message.shift` is the shift as it was posted. */
+export const ShiftCard = ({ message }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { formatInstantDate, formatTimeRange } = useChatFormats();
+  const shift = useRecord('shifts', message.shiftId);
+  const { start, end, role, departmentId } = shift ?? message.shift;
+  const department = useRecord('departments', departmentId);
+  const isOver = useSelector(state => end <= selectNow(state));
+  const statusTag = useStatusTag(message, shift, isOver);
+
+  const requestPickup = () =>
+    dispatch(createRecord('shift-requests', { type: 'pickup', shiftId: message.shiftId }));
+  return (
+    <Column gap="sm">
+      <Column gap="none">
+        <Text variant="strong" color="accent">
+          {t('chat.coverNeeded')}
+        </Text>
+        <Text variant="heading">{`${formatInstantDate(start)} · ${formatTimeRange(start, end)}`}</Text>
+        <Text variant="caption">
+          {[t(`roles.${role}`), department?.name].filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      {statusTag ? (
+        <Row>
+          <Tag {...statusTag} />
+        </Row>
+      ) : (
+        <Button label={t('chat.offerToTake')} onPress={requestPickup} />
+      )}
+    </Column>
+  );
+};

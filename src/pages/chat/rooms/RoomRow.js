@@ -1,0 +1,103 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { getLocalDate } from '../../../../domain/index.js';
+import { toQuote } from '../../../actions/chat/index.js';
+import { COLORS, SPACING } from '../../../globalStyles/index.js';
+import { selectDraft, selectPendingMessages } from '../../../selectors/chat/index.js';
+import { selectTimezone, selectToday } from '../../../selectors/index.js';
+import { Avatar, Column, Row, Tag, Text, Touchable } from '../../../widgets/index.js';
+import { useChatFormats } from '../useChatFormats.js';
+
+export const ROOM_ICONS = { department: 'building-2', group: 'users' };
+
+const usePreview = (room, pendingMessages) => {
+  const { t } = useTranslation();
+  const { formatSender, formatQuote } = useChatFormats();
+  const { text, voice, files } = useSelector(state => selectDraft(state, room.id));
+  const draftText = text.trim() || (voice ? t('chat.voiceNote') : files[0]?.name);
+  const message = pendingMessages.at(-1) ?? room.lastMessage;
+
+  if (draftText && room.unread === 0) return t('chat.draftPreview', { text: draftText });
+  if (!message) return t('chat.noMessages');
+  return `${formatSender(message.senderId)}: ${formatQuote(toQuote(message))}`;
+};
+
+export const RoomRow = memo(({ room, isStriped, isSelected, onSelect }) => {
+  const { t } = useTranslation();
+  const { formatRoomName, formatDay, formatTime } = useChatFormats();
+  const today = useSelector(selectToday);
+  const timezone = useSelector(selectTimezone);
+  const pendingMessages = useSelector(state => selectPendingMessages(state, room.id));
+  const preview = usePreview(room, pendingMessages);
+  const name = formatRoomName(room);
+  const tagLabels = [
+    room.unacknowledged > 0 && t('chat.urgent'),
+    pendingMessages.some(item => item.error) && t('chat.notSent'),
+  ].filter(Boolean);
+  const unreadLabel = room.unread > 0 && t('chat.unreadCount', { count: room.unread });
+
+  const formatActivity = instant => {
+    const date = getLocalDate(instant, timezone);
+    return date === today ? formatTime(instant) : formatDay(date, today, 'dayMonth');
+  };
+
+  return (
+    <Touchable
+      label={[name, unreadLabel, ...tagLabels, preview].filter(Boolean).join(', ')}
+      onPress={() => onSelect(room.id)}
+      style={[styles.row, isStriped && styles.striped, isSelected && styles.selected]}
+    >
+      <Avatar name={name} icon={ROOM_ICONS[room.kind]} size={42} />
+      <Column grow gap="none">
+        <Row justify="space-between">
+          <Text variant="strong" numberOfLines={1}>
+            {name}
+          </Text>
+          {room.lastMessage && (
+            <Text variant="caption" style={styles.time}>
+              {formatActivity(room.lastMessage.sentAt)}
+            </Text>
+          )}
+        </Row>
+        <Row>
+          <Text
+            variant="caption"
+            color={room.unread > 0 ? 'text' : 'softText'}
+            numberOfLines={1}
+            style={styles.preview}
+          >
+            {preview}
+          </Text>
+          {tagLabels.map(label => (
+            <Tag key={label} tone="danger" label={label} />
+          ))}
+          {room.unread > 0 && (
+            <View style={styles.badge}>
+              <Text variant="label" color="inverseText" align="center">
+                {room.unread}
+              </Text>
+            </View>
+          )}
+        </Row>
+      </Column>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  striped: { backgroundColor: COLORS.ground },
+  selected: { backgroundColor: COLORS.accentTint },
+  time: { flexShrink: 0 },
+  preview: { flex: 1, paddingVertical: 2 },
+  badge: {
+    minWidth: 22,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: 11,
+    backgroundColor: COLORS.accent,
+  },
+});

@@ -1,0 +1,48 @@
+import { createSlice } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual.js';
+
+export const EMPTY_DRAFT = { text: '', replyTo: null, urgent: false, files: [], voice: null };
+
+/**
+ * What people have written and the server has not stored. It belongs to its author and outlives
+ * sign-out. Drafts and items share a storage key, so that sending a draft is one write.
+ *
+ * An item has the fields of a message, and:
+ * - `accountId`: its author, as whom it is sent.
+ * - `file`: the local file, if any. `mediaUrl` is set once that is uploaded.
+ * - `error`: the server's refusal. The item then waits for its author to retry or discard it.
+ * - `ack`: `{ id, seq }` once stored. The item stays until the room's history shows the message.
+ */
+export const outboxSlice = createSlice({
+  name: 'chatOutbox',
+  initialState: { items: [], drafts: {} },
+  reducers: {
+    draftChanged: (state, { payload: { draftKey, ...changes } }) => {
+      const draft = { ...EMPTY_DRAFT, ...state.drafts[draftKey], ...changes };
+      if (isEqual(draft, EMPTY_DRAFT)) delete state.drafts[draftKey];
+      else state.drafts[draftKey] = draft;
+    },
+    outboxItemsAdded: (state, { payload: items }) => {
+      state.items.push(...items);
+    },
+    outboxItemChanged: (state, { payload: { clientId, ...changes } }) => {
+      const item = state.items.find(each => each.clientId === clientId);
+      if (item) Object.assign(item, changes);
+    },
+    outboxItemRetried: (state, { payload: clientId }) => {
+      const item = state.items.find(each => each.clientId === clientId);
+      if (item) item.error = null;
+    },
+    outboxItemRemoved: (state, { payload: clientId }) => {
+      state.items = state.items.filter(item => item.clientId !== clientId);
+    },
+  },
+});
+
+export const {
+  draftChanged,
+  outboxItemsAdded,
+  outboxItemChanged,
+  outboxItemRetried,
+  outboxItemRemoved,
+} = outboxSlice.actions;
