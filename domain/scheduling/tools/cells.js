@@ -2,6 +2,9 @@
 import deburr from 'lodash/deburr.js';
 import findKey from 'lodash/findKey.js';
 import mapValues from 'lodash/mapValues.js';
+import sumBy from 'lodash/sumBy.js';
+
+import { assertWithinLimit, IMPORT_LIMITS } from './limits.js';
 
 /** The words of `text`, without letter case, accents or punctuation. */
 export const splitWords = text =>
@@ -23,10 +26,12 @@ export const createSynonymLookup = synonymsByName => {
   };
 };
 
-export const toCellRows = rows =>
-  rows.map((texts, rowIndex) =>
+export const toCellRows = rows => {
+  assertWithinLimit('too_many_cells', sumBy(rows, 'length'), IMPORT_LIMITS.cellCount);
+  return rows.map((texts, rowIndex) =>
     texts.map((text, columnIndex) => ({ text, row: rowIndex + 1, column: columnIndex + 1 }))
   );
+};
 
 /** False for a missing or empty cell, and for a placeholder such as "-" or "n/a". */
 export const hasValue = cell => Boolean(cell) && !/^([-–—.]*|n\/a)$/i.test(cell.text);

@@ -2,87 +2,37 @@ import maxBy from 'lodash/maxBy.js';
 import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 
-import { addDays, getWeekday, isDate, listDates } from '../../index.js';
-import { splitWords } from './cells.js';
+import { addDays, countDaysBetween, getWeekday, isDate, listDates } from '../../index.js';
+import { DATE_LANGUAGES, DATE_ORDERS, parseDateParts } from './dateParts.js';
 
-const NAMES = {
-  en: {
-    weekdays: 'monday tuesday wednesday thursday friday saturday sunday',
-    months: 'january february march april may june july august september october november december',
-  },
-  es: {
-    weekdays: 'lunes martes miercoles jueves viernes sabado domingo',
-    months:
-      'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre',
-  },
-};
-const LANGUAGES = Object.keys(NAMES);
-const DATE_ORDERS = ['dayFirst', 'monthFirst'];
-const FILLER_WORDS = ['st', 'nd', 'rd', 'th', 'of', 'de', 'del'];
-const SERIAL_NUMBER_PATTERN = /^[4-6]\d{4}$/;
-const SERIAL_NUMBER_EPOCH = '1899-12-30';
-const TIME_RANGE_PATTERN = /:|^[\d.]+ ?[-–] ?[\d.]+$/;
-const MIDNIGHT_SUFFIX_PATTERN = /[ T]0?0:00(:00)?$/;
 const DAYS_PER_YEAR = 366;
-
-const findNameNumber = (names, word = '') =>
-  (word.length >= 3 && names.split(' ').findIndex(name => name.startsWith(word)) + 1) || undefined;
-
-const labelNumbers = (numbers, hasMonthName, order) => {
-  const isYearFirst = numbers[0] > 999;
-  if (hasMonthName) return isYearFirst ? ['year', 'day'] : ['day', 'year'];
-  if (isYearFirst) return ['year', 'month', 'day'];
-  return order === 'dayFirst' || numbers.length === 1
-    ? ['day', 'month', 'year']
-    : ['month', 'day', 'year'];
-};
-
-/** Those of `{ weekday, day, month, year }` that `text` states, or null if it is not a date. */
-const parseDateParts = (text, language, order) => {
-  const dateText = SERIAL_NUMBER_PATTERN.test(text)
-    ? addDays(SERIAL_NUMBER_EPOCH, Number(text))
-    : text.replace(MIDNIGHT_SUFFIX_PATTERN, '');
-  if (TIME_RANGE_PATTERN.test(dateText)) return null;
-
-  const tokens =
-    splitWords(dateText)
-      .join(' ')
-      .match(/\d+|[^\d ]+/g) ?? [];
-  const numbers = tokens.filter(token => /\d/.test(token)).map(Number);
-  const words = tokens.filter(token => /\D/.test(token) && !FILLER_WORDS.includes(token));
-  const weekday = findNameNumber(NAMES[language].weekdays, words[0]);
-  // In Spanish, "mar" is Tuesday before the day's number and March after it.
-  const hasWeekday = Boolean(weekday) && (tokens[0] === words[0] || words[0] !== 'mar');
-  const [monthName, ...otherWords] = hasWeekday ? words.slice(1) : words;
-  const month = findNameNumber(NAMES[language].months, monthName);
-  const labels = labelNumbers(numbers, Boolean(month), order);
-  if ((monthName && !month) || otherWords.length > 0 || numbers.length > labels.length) return null;
-
-  const parts = { weekday: hasWeekday ? weekday : undefined, month };
-  for (const [index, number] of numbers.entries()) parts[labels[index]] = number;
-  const isWeekdayOnly = hasWeekday && tokens.length === 1;
-  return isWeekdayOnly || (parts.day <= 31 && !numbers.includes(0)) ? parts : null;
-};
-
-export const isDateLike = text =>
-  LANGUAGES.some(language => DATE_ORDERS.some(order => parseDateParts(text, language, order)));
 
 const matchesParts = (date, { weekday, day }) =>
   (!day || Number(date.slice(8)) === day) && (!weekday || getWeekday(date) === weekday);
 
-/** The dates that `parts` can mean. Without a four-digit year, those near `today`. */
+/** The dates that a day and month can mean. Without a four-digit year, those near `today`. */
 const listCandidates = (parts, today) => {
-  if (!parts) return [];
+  if (!parts?.month) return [];
   const { year, month, day } = parts;
-  if (!month) {
-    const nearDates = listDates(addDays(today, -DAYS_PER_YEAR), addDays(today, DAYS_PER_YEAR));
-    return nearDates.filter(date => matchesParts(date, parts));
-  }
   const nearYears = [-1, 0, 1].map(offset => Number(today.slice(0, 4)) + offset);
   const years = year > 99 ? [year] : nearYears.filter(each => !year || each % 100 === year);
   return years
     .map(each => [each, month, day].map(number => String(number).padStart(2, '0')).join('-'))
     .filter(date => isDate(date) && matchesParts(date, parts));
+};
+
+/** A date without a year is the one within half a year of the file's previous date. */
+const narrowByYear = (candidates, parts, previousDate) =>
+  previousDate && !parts?.year
+    ? candidates.filter(date => Math.abs(countDaysBetween(previousDate, date)) < DAYS_PER_YEAR / 2)
+    : candidates;
+
+/** The dates that a heading such as "Mon" or "4" can mean, after `leftDate` in the same row. */
+const listHeadingCandidates = (parts, leftDate, today) => {
+  const dates = leftDate
+    ? listDates(addDays(leftDate, 1), addDays(leftDate, 7))
+    : listDates(addDays(today, -DAYS_PER_YEAR), addDays(today, DAYS_PER_YEAR));
+  return dates.filter(date => matchesParts(date, parts));
 };
 
 /** The order that the file's dates prove, or else the answer to a question. */
@@ -107,44 +57,41 @@ const resolveDateOrder = (cells, { language, today, review }) => {
 
 const askForDate = (cell, candidates, { today, review }) => {
   const [past, upcoming] = partition(candidates, date => date <= addDays(today, -7));
-  return review.askQuestion('date', cell, { options: [...upcoming, ...past.reverse()] });
-};
-
-const findFollowingDate = (candidates, parts, previousDate) => {
-  if (!previousDate || parts?.year) return candidates[0];
-  const [minDays, maxDays] = parts?.month ? [-DAYS_PER_YEAR / 2, DAYS_PER_YEAR / 2] : [1, 7];
-  return candidates.find(
-    date => date >= addDays(previousDate, minDays) && date <= addDays(previousDate, maxDays)
-  );
+  const options = [...upcoming, ...past.reverse()];
+  return review.askQuestion('date', cell, { options, subject: `row ${cell.row}` });
 };
 
 /**
  * Reads all of a file's date cells together, and returns a Map from cell to date. The first date
- * that lacks its year or month is asked about, and later ones follow from it. A date without a
- * month is valid only when `isSequence` is true, as along the top of a grid.
+ * that lacks its year or month is asked about, and later ones follow from it.
  */
-export const readDates = (cells, { isSequence, today, review }) => {
+export const readDates = (cells, { isGrid, today, review }) => {
   const texts = uniq(cells.map(cell => cell.text));
-  const language = maxBy(
-    LANGUAGES,
-    each => texts.filter(text => parseDateParts(text, each, 'dayFirst')).length
-  );
+  const countDates = language =>
+    texts.filter(text => parseDateParts(text, language, 'dayFirst')).length;
+  const language = maxBy(DATE_LANGUAGES, countDates);
   const order = resolveDateOrder(cells, { language, today, review });
   const datesByCell = new Map();
   if (!order) return datesByCell;
 
-  let previousDate = null;
+  let previous = {};
   for (const cell of cells) {
     const parts = parseDateParts(cell.text, language, order);
-    const candidates = parts?.month || isSequence ? listCandidates(parts, today) : [];
-    const isAmbiguous = !previousDate && candidates.length > 1;
-    const date = isAmbiguous
-      ? askForDate(cell, candidates, { today, review })
-      : findFollowingDate(candidates, parts, previousDate);
-    if (isAmbiguous && !date) break;
-    if (date) datesByCell.set(cell, date);
-    else review.reportProblem(cell.text ? 'invalid_date' : 'missing_date', cell);
-    previousDate = date ?? previousDate;
+    const lacksMonth = isGrid && Boolean(parts) && !parts.month;
+    const leftDate = previous.row === cell.row ? previous.date : null;
+    const candidates = lacksMonth
+      ? listHeadingCandidates(parts, leftDate, today)
+      : narrowByYear(listCandidates(parts, today), parts, previous.date);
+
+    if (candidates.length === 0) {
+      review.reportProblem(cell.text ? 'invalid_date' : 'missing_date', cell);
+    } else {
+      const isAmbiguous = candidates.length > 1 || (lacksMonth && !leftDate);
+      const date = isAmbiguous ? askForDate(cell, candidates, { today, review }) : candidates[0];
+      if (!date) break;
+      datesByCell.set(cell, date);
+      previous = { date, row: cell.row };
+    }
   }
   return datesByCell;
 };

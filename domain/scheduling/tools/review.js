@@ -18,11 +18,11 @@ export const createReview = (answers = []) => {
     },
 
     /**
-     * Asks once per `kind` and text. Returns the answer, or null while there is none or if it is
-     * SKIP. `otherOptions` are valid answers that the app lists from its own records.
+     * Asks once per `kind` and `subject`. Returns the answer, or null while there is none or if it
+     * is SKIP. `otherOptions` are valid answers that the app lists from its own records.
      */
-    askQuestion: (kind, cell, { options, otherOptions = [], suggestion }) => {
-      const key = `${kind}:${cell.text.toLowerCase()}`;
+    askQuestion: (kind, cell, { options, otherOptions = [], suggestion, subject = cell.text }) => {
+      const key = `${kind}:${subject.toLowerCase()}`;
       if (!questions.has(key)) {
         const answer = [...options, ...otherOptions].find(each => each === answersByKey.get(key));
         questions.set(key, { key, kind, ...cell, options, suggestion, answer: answer ?? null });

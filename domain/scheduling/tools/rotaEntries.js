@@ -28,7 +28,7 @@ export const resolveEntries = (
   { entries, dateCells, isGrid },
   { departmentId, users, departments, shiftTypes, today, review }
 ) => {
-  const datesByCell = readDates(dateCells, { isSequence: isGrid, today, review });
+  const datesByCell = readDates(dateCells, { isGrid, today, review });
   const readTimes = createTimesReader(shiftTypes, review);
   const resolveAssignee = createAssigneeResolver(users, { isGrid, review });
   const resolveDepartment = createIdResolver(review, 'department', departments);

@@ -14,7 +14,7 @@ import {
   mapColumns,
   readFields,
 } from './columns.js';
-import { isDateLike } from './dates.js';
+import { isDateLike } from './dateParts.js';
 
 const PERSON_FIELDS = ['name', 'firstName', 'lastName', 'email', 'role', 'department'];
 const WEEKDAY_INITIALS_PATTERN = /MTWTF|LM[MX]JV/i;

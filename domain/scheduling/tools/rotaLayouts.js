@@ -11,7 +11,7 @@ import {
   mapColumns,
   readFields,
 } from './columns.js';
-import { isDateLike } from './dates.js';
+import { isDateLike } from './dateParts.js';
 import { findGridHeader, readGrid } from './rotaGrid.js';
 
 const DATE_AND_TIME_PATTERN = /^(.{6,}?),?[ T](\d\d?:\d\d.*)$/;

@@ -1,151 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createWorkloads, getWallTimes } from '../../../domain/scheduling/index.js';
-import { planRotaImport, readRota } from '../../../domain/scheduling/tools/index.js';
-import { FACILITY } from './generateRota.js';
+import fc from 'fast-check';
 
-const RECORDS = {
-  today: '2027-09-20',
-  users: Object.entries({
-    ines: 'Inés Duarte',
-    wen: 'Wen Zhao',
-    sam1: 'Sam Reyes',
-    sam2: 'Sam Reyes',
-  }).map(([id, name]) => ({
-    id,
-    name,
-    email: `${id}@example.org`,
-    role: 'nurse',
-    active: true,
-    departmentIds: ['maple'],
-  })),
-  departments: [{ id: 'maple', name: 'Maple wing' }],
-  shiftTypes: [
-    { id: 'early', name: 'Early', code: 'E', startTime: '07:00', endTime: '15:00' },
-    { id: 'late', name: 'Late', code: 'L', startTime: '15:00', endTime: '23:00' },
-    { id: 'night', name: 'Night', code: 'N', startTime: '23:00', endTime: '07:00' },
-  ],
-};
-const LIST_HEADER = 'Date|Start|End|Name';
-
-/** Each line is a row with "|" between its cells. `answersByKey` answers the questions. */
-const planImport = (lines, answersByKey = {}) => {
-  const rows = lines.map(line => (line ? line.split('|') : []));
-  const answers = Object.entries(answersByKey).map(([key, value]) => ({ key, value }));
-  const workloads = createWorkloads({ ...RECORDS, facility: FACILITY, shifts: [], timeOff: [] });
-  const rota = readRota({ rows, answers, departmentId: 'maple' }, RECORDS);
-  const plan = planRotaImport(rota, { facility: FACILITY, storedShifts: [], workloads });
-  return {
-    ...plan,
-    shifts: plan.items.map(({ shift }) =>
-      [shift.assigneeId ?? 'open', ...Object.values(getWallTimes(shift, FACILITY.timezone))].join(
-        ' '
-      )
-    ),
-    problems: plan.problems.map(({ code, row, column }) => [code, row, column]),
-  };
-};
-
-for (const date of [
-  '2027-10-14',
-  '2027/10/14',
-  '14/10/2027',
-  '10/14/2027',
-  '14.10.27',
-  '14-Oct-27',
-  'Thursday, October 14th 2027',
-  'Thu 14 Oct',
-  '14 de octubre de 2027',
-  '2027-10-14 00:00',
-  '46674',
-]) {
-  test(`the date ${date} is read without a question`, () => {
-    assert.deepEqual(planImport([LIST_HEADER, `${date}|07:00|15:00|Wen Zhao`]).shifts, [
-      'wen 2027-10-14 07:00 15:00',
-    ]);
-  });
-}
-
-for (const text of [
-  'E',
-  'early',
-  '07:00-15:00',
-  '7am - 3pm',
-  '7 a.m. to 3 P.M.',
-  '7-3pm',
-  '0700–1500',
-  '7.00-15.00',
-  '7h-15h',
-  '7:00:00 AM-3:00:00 PM',
-  '0.2916666-0.625',
-]) {
-  test(`the shift ${text} is 07:00 to 15:00`, () => {
-    assert.deepEqual(planImport(['Name|2027-10-04', `Wen Zhao|${text}`]).shifts, [
-      'wen 2027-10-04 07:00 15:00',
-    ]);
-  });
-}
-
-for (const name of ['INES DUARTE', 'Duarte, Inés', 'ines@example.org']) {
-  test(`the name ${name} is read without a question`, () => {
-    assert.deepEqual(planImport(['Name|2027-10-04', `${name}|E`]).shifts, [
-      'ines 2027-10-04 07:00 15:00',
-    ]);
-  });
-}
-
-const QUESTION_CASES = [
-  [
-    '04/10/2027|07:00|15:00|Wen Zhao',
-    'dateOrder:04/10/2027',
-    'dayFirst',
-    'wen 2027-10-04 07:00 15:00',
-  ],
-  [
-    '04/10/2027|07:00|15:00|Wen Zhao',
-    'dateOrder:04/10/2027',
-    'monthFirst',
-    'wen 2027-04-10 07:00 15:00',
-  ],
-  ['4 Oct|07:00|15:00|Wen Zhao', 'date:4 oct', '2028-10-04', 'wen 2028-10-04 07:00 15:00'],
-  ['2027-10-04|2|10|Wen Zhao', 'times:2–10', '14:00–22:00', 'wen 2027-10-04 14:00 22:00'],
-  ['2027-10-04|07:00|15:00|Sam Reyes', 'person:sam reyes', 'sam2', 'sam2 2027-10-04 07:00 15:00'],
-  ['2027-10-04|07:00|15:00|Wen', 'person:wen', 'wen', 'wen 2027-10-04 07:00 15:00'],
-];
-
-for (const [line, key, answer, expectedShift] of QUESTION_CASES) {
-  test(`${key} adds no shift until it is answered, here with ${answer}`, () => {
-    assert.deepEqual(planImport([LIST_HEADER, line]).shifts, []);
-    assert.deepEqual(planImport([LIST_HEADER, line], { [key]: answer }).shifts, [expectedShift]);
-  });
-}
-
-test('a file whose dates are all like 04/10/2027 asks whether day or month is first', () => {
-  const { questions } = planImport(['Name|04/10/2027|05/10/2027', 'Wen Zhao|E|E']);
-  assert.deepEqual(
-    questions.map(({ options }) => options),
-    [['dayFirst', 'monthFirst']]
-  );
-});
-
-test('one date that can be read only one way settles the order of the others', () => {
-  const { shifts } = planImport(['Name|04/10/2027|13/10/2027', 'Wen Zhao|E']);
-  assert.deepEqual(shifts, ['wen 2027-10-04 07:00 15:00']);
-});
-
-test('an answer that is not among the options leaves the question open', () => {
-  const { questions } = planImport(['Name|2027-10-04', 'Wen|E'], { 'person:wen': 'stranger' });
-  assert.equal(questions[0].answer, null);
-});
-
-test('an unknown code is asked about once', () => {
-  const { questions } = planImport(['Name|2027-10-04|2027-10-05', 'Wen Zhao|LD|ld']);
-  assert.deepEqual(
-    questions.map(({ key }) => key),
-    ['shiftType:ld']
-  );
-});
+import { ApiError } from '../../../domain/index.js';
+import { LIST_HEADER, planImport } from './planImport.js';
 
 const LAYOUTS = {
   'title rows and empty rows': [
@@ -197,15 +56,24 @@ for (const [first, second] of [
 ]) {
   test(`the heading "${second}" follows from the date given for "${first}"`, () => {
     const { shifts } = planImport([`Name|${first}|${second}`, 'Wen Zhao||E'], {
-      [`date:${first}`]: '2027-10-04',
+      'date:row 1': '2027-10-04',
     });
     assert.deepEqual(shifts, ['wen 2027-10-05 07:00 15:00']);
   });
 }
 
+test('a second table headed only by weekdays is asked about, not taken for the next week', () => {
+  const lines = ['Name|Mon|Tue', 'Wen Zhao|E', 'Nights|Mon|Tue', 'Inés Duarte|N'];
+  const { questions } = planImport(lines, { 'date:row 1': '2027-10-04' });
+  assert.deepEqual(
+    questions.map(({ answer }) => answer),
+    ['2027-10-04', null]
+  );
+});
+
 test('dates without a year run on into January', () => {
   const { shifts } = planImport(['Name|31 Dec|1 Jan', 'Wen Zhao||E'], {
-    'date:31 dec': '2027-12-31',
+    'date:row 1': '2027-12-31',
   });
   assert.deepEqual(shifts, ['wen 2028-01-01 07:00 15:00']);
 });
@@ -256,4 +124,18 @@ test('dates more than a year apart are refused', () => {
   assert.throws(() => planImport(['Name|2027-10-04|2072-10-05', 'Wen Zhao|E|E']), {
     code: 'too_many_days',
   });
+});
+
+test('any arrangement of cells gives a plan or an API error', () => {
+  const texts =
+    'Name,Surname,Email,Date,End date,Start,End,Shift,Role,Unit,Total,Mon,4,31/2/27,2027-10-04,2027-10-05 07:00,5 Oct,E,E/L,7-3,07:00,24,Wen Zhao,Open,-,,';
+  const line = fc.array(fc.constantFrom(...texts.split(','))).map(cells => cells.join('|'));
+  const property = fc.property(fc.array(line), lines => {
+    try {
+      for (const [, row, column] of planImport(lines).problems) assert.ok(row > 0 && column > 0);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+    }
+  });
+  fc.assert(property, { seed: 3, numRuns: 400 });
 });

@@ -41,13 +41,18 @@ export const ImportPage = ({
 
   const selectSheet = ({ sheets }, index) => {
     setSheetIndex(index);
-    startPreview({ ...bodyFields, rows: sheets[index].rows });
+    return startPreview({ ...bodyFields, rows: sheets[index].rows });
   };
 
   const chooseFile = async () => {
     const pickedFile = await dispatch(pickSpreadsheet());
+    if (!pickedFile) return;
+    // A workbook may start with a cover sheet, which gets a 422 for its missing columns.
+    for (const index of pickedFile.sheets.keys()) {
+      const outcome = await selectSheet(pickedFile, index);
+      if (outcome.error?.status !== 422) break;
+    }
     setFile(pickedFile);
-    if (pickedFile) selectSheet(pickedFile, 0);
   };
 
   if (!file) {

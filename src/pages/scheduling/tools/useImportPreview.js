@@ -21,6 +21,7 @@ export const useImportPreview = path => {
       error => ({ error })
     );
     if (latestBodyRef.current === body) setState({ body, ...outcome });
+    return outcome;
   };
 
   return {
