@@ -42,7 +42,7 @@ export const shiftQuerySchema = defineListQuery({
   assigneeId: ID,
   status: SHIFT_STATUS,
 });
-export const candidateQuerySchema = defineObject(SHIFT_FIELDS, { shiftId: ID });
+export const candidateQuerySchema = defineObject(SHIFT_FIELDS, { shiftId: ID, onlyUserId: ID });
 export const offerSchema = defineObject({ version: VERSION });
 
 export const rotaRangeSchema = defineObject(DATE_RANGE, { departmentId: ID });

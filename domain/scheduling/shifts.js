@@ -5,6 +5,7 @@ import {
   ApiError,
   countDaysBetween,
   getElapsedMinutes,
+  getInstantRange,
   getLocalDate,
   getLocalTime,
   getWeekStart,
@@ -92,4 +93,15 @@ export const assertDateSpan = ({ from, to }, maxDayCount) => {
 export const getOfflineRange = (today, { firstWeekday }) => {
   const weekStart = getWeekStart(today, firstWeekday);
   return { from: addDays(weekStart, -7), to: addDays(weekStart, 7 * 7 - 1) };
+};
+
+/** Of `shifts` in start order: the one in progress or still to come today, else today's last. */
+export const findTodayShift = (shifts, now, timezone) => {
+  const today = getLocalDate(now, timezone);
+  const { start, end } = getInstantRange(today, today, timezone);
+  const begunByMidnight = shifts.filter(shift => shift.start < end);
+  return (
+    begunByMidnight.find(shift => shift.end > now) ??
+    begunByMidnight.findLast(shift => shift.start >= start)
+  );
 };

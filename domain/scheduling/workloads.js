@@ -1,6 +1,7 @@
 // The numeric forms of shifts and people that checkAssignment reads. Time zone work happens once,
 // here, so that a check is only comparisons.
 import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
 
 import {
@@ -72,6 +73,15 @@ export const createWorkloads = ({ facility, users, shifts, timeOff, sickReports 
   const assignedShifts = shifts.filter(shift => shift.status === 'assigned');
   const shiftsByUser = groupBy(assignedShifts, 'assigneeId');
   const absencesByUser = groupBy(listAbsences({ timeOff, sickReports }, facility), 'userId');
+  // A facility's thousands of shifts share a few dozen pairs of times.
+  const getSlotWithSameTimes = memoize(
+    shift => toSlot(shift, facility),
+    ({ start, end }) => start + end
+  );
+  const createSlot = shift => {
+    const { id, role, departmentId } = shift;
+    return { ...getSlotWithSameTimes(shift), id, role, departmentId };
+  };
   const createWorkload = user => ({
     userId: user.id,
     active: user.active,
@@ -82,7 +92,7 @@ export const createWorkloads = ({ facility, users, shifts, timeOff, sickReports 
     maxConsecutiveDays: facility.maxConsecutiveDays,
     absences: absencesByUser[user.id] ?? [],
     slots: (shiftsByUser[user.id] ?? [])
-      .map(shift => toSlot(shift, facility))
+      .map(createSlot)
       .sort((first, second) => first.startMs - second.startMs),
   });
   return new Map(users.map(user => [user.id, createWorkload(user)]));

@@ -24,10 +24,10 @@ import { saveShifts } from './shiftWrites.js';
 const TRADE_WINDOW_MINUTES = 14 * 24 * 60;
 
 /** Every active person, ranked for a shift with these fields. */
-export const listCandidates = async (context, { shiftId, ...fields }) => {
+export const listCandidates = async (context, { shiftId, onlyUserId, ...fields }) => {
   assertShiftLength(fields);
   await getRecord(context, 'departments', fields.departmentId);
-  const workloads = await loadWorkloads(context, fields);
+  const workloads = await loadWorkloads(context, fields, onlyUserId && [onlyUserId]);
   const ranked = rankCandidates(workloads, toSlot({ ...fields, id: shiftId }, context.facility));
   return { items: ranked.filter(({ userId }) => workloads.get(userId).active) };
 };

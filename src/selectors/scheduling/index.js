@@ -1,2 +1,4 @@
+export * from './notices.js';
 export * from './requests.js';
 export * from './shifts.js';
+export * from './week.js';

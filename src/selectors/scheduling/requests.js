@@ -20,7 +20,15 @@ export const selectSickShiftIds = createSelector([selectPendingRequests], reques
 
 export const selectTimeOff = state => selectRecords(state, 'time-off');
 
-export const selectScheduleNotices = createSelector(
-  [state => selectRecords(state, 'schedule-notices')],
-  notices => sortBy(notices, 'createdAt').reverse()
+/** The pending requests that involve a shift. */
+export const selectShiftRequests = createSelector(
+  [selectPendingRequests, (state, shiftId) => shiftId],
+  (requests, id) =>
+    requests.filter(({ shiftId, targetShiftId }) => shiftId === id || targetShiftId === id)
+);
+
+/** Changes whenever a record does that the server's checks and reviews depend on. */
+export const selectRotaRevision = createSelector(
+  [state => selectRecords(state, 'shifts'), selectRequests],
+  (shifts, requests) => ({ shifts, requests })
 );

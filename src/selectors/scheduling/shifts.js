@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
 
+import { isOverlapping } from '../../../domain/scheduling/index.js';
 import { selectRecords } from '../records.js';
 import { selectCurrentUser, selectNow } from '../session.js';
 import { selectSickShiftIds } from './requests.js';
@@ -24,7 +25,7 @@ export const selectOwnShifts = createSelector(
 );
 
 /** The published, assigned shifts whose assignee is not known to be sick. */
-export const selectStaffedShifts = createSelector(
+const selectStaffedShifts = createSelector(
   [selectActiveShifts, selectSickShiftIds],
   (shifts, sickShiftIds) =>
     shifts.filter(shift => isPublishedAssignment(shift) && !sickShiftIds.includes(shift.id))
@@ -35,6 +36,31 @@ export const selectOnShiftUserIds = createSelector(
   (shifts, now) =>
     shifts.filter(({ start, end }) => start <= now && now < end).map(shift => shift.assigneeId)
 );
+
+/** The other people's shifts in the same department that overlap `shift`. */
+export const selectConcurrentShifts = createSelector(
+  [selectStaffedShifts, (state, shift) => shift],
+  (shifts, shift) =>
+    sortBy(
+      shifts.filter(
+        other =>
+          other.departmentId === shift.departmentId &&
+          other.assigneeId !== shift.assigneeId &&
+          isOverlapping(other, shift)
+      ),
+      'start'
+    )
+);
+
+/** The published open shifts that have not ended, by start. */
+export const selectOpenShifts = createSelector([selectActiveShifts, selectNow], (shifts, now) =>
+  sortBy(
+    shifts.filter(shift => shift.status === 'open' && !shift.draft && shift.end > now),
+    'start'
+  )
+);
+
+export const selectMinimums = state => selectRecords(state, 'staffing-minimums');
 
 export const selectShiftTypes = createSelector(
   [state => selectRecords(state, 'shift-types')],

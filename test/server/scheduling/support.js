@@ -1,15 +1,10 @@
-import { resolveShiftTimes } from '../../../domain/scheduling/index.js';
+import { getShiftTimes } from '../../domain/scheduling/support.js';
 import { waitUntil } from '../../support/server.js';
 
-export const TIMEZONE = 'Europe/London';
+export { getShiftTimes, TIMEZONE } from '../../domain/scheduling/support.js';
+
 /** The Friday before Monday 4 October 2027. */
 export const NOW = '2027-10-01T09:00:00.000Z';
-
-/** `hours` is like "07:00-15:00". */
-export const getShiftTimes = (date, hours = '07:00-15:00') => {
-  const [startTime, endTime] = hours.split('-');
-  return resolveShiftTimes({ date, startTime, endTime }, TIMEZONE);
-};
 
 /** A facility with a manager and two care staff, with the server's clock at `now`. */
 export const createRota = async (server, now = NOW) => {

@@ -1,0 +1,70 @@
+import sortBy from 'lodash/sortBy.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useRemoteData } from '../../../hooks/index.js';
+import { selectUsersById } from '../../../selectors/index.js';
+import { selectRotaRevision } from '../../../selectors/scheduling/index.js';
+import { filterBySearch } from '../../../utilities/index.js';
+import { Card, EmptyState, ListRow, LoadState, SearchField, Text } from '../../../widgets/index.js';
+import { getCandidatesRequest } from '../candidates.js';
+import { Findings } from '../Findings.js';
+import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+
+/** Staff ranked for `shift`, volunteers first. `getRowProps(candidate)` adds to each ListRow. */
+export const CandidateList = ({ shift, excludedUserId, volunteerIds = [], getRowProps }) => {
+  const { t } = useTranslation();
+  const { formatWorkload } = useShiftFormats();
+  const usersById = useSelector(selectUsersById);
+  const ranking = useRemoteData(getCandidatesRequest(shift), useSelector(selectRotaRevision));
+  const [searchText, setSearchText] = useState('');
+
+  const candidates = sortBy(ranking.data?.items, ({ userId }) => !volunteerIds.includes(userId))
+    .map(candidate => ({ ...candidate, user: usersById[candidate.userId] }))
+    .filter(({ user }) => user && user.id !== excludedUserId);
+
+  const renderCandidate = ({ item, index }) => (
+    <ListRow
+      index={index}
+      title={item.user.name}
+      subtitle={joinDetails(
+        t(`roles.${item.user.role}`),
+        item.blocks.length === 0 &&
+          t('scheduling.workloadWithShift', {
+            workload: formatWorkload(item.weekMinutes, item.limitMinutes),
+          })
+      )}
+      chevron={false}
+      {...getRowProps(item)}
+    >
+      {volunteerIds.includes(item.userId) && (
+        <Text variant="label" color="good">
+          {t('scheduling.volunteered')}
+        </Text>
+      )}
+      <Findings check={item} />
+    </ListRow>
+  );
+
+  return (
+    <LoadState {...ranking}>
+      <SearchField value={searchText} onChange={setSearchText} />
+      <Card padded={false} style={styles.list}>
+        <FlatList
+          data={filterBySearch(candidates, searchText, ({ user }) => user.name)}
+          keyExtractor={({ userId }) => userId}
+          renderItem={renderCandidate}
+          ListEmptyComponent={<EmptyState icon="search" title={t('common.noMatches')} />}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+        />
+      </Card>
+    </LoadState>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { flexShrink: 1 },
+});

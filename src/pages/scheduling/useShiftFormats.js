@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { addDays } from '../../../domain/index.js';
+import { findShiftType, getWallTimes, isOvernight } from '../../../domain/scheduling/index.js';
+import { useFormats } from '../../hooks/index.js';
+import { selectDepartmentsById, selectTimezone, selectUsersById } from '../../selectors/index.js';
+import { selectShiftTypes } from '../../selectors/scheduling/index.js';
+
+const REFERENCE_SUNDAY = '2023-12-31';
+
+export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** ISO weekdays in the order of the facility's week. */
+export const listWeekdays = firstWeekday =>
+  Array.from({ length: 7 }, (_, index) => ((firstWeekday - 1 + index) % 7) + 1);
+
+export const formatWallTimes = times =>
+  `${times.startTime} – ${times.endTime}${isOvernight(times) ? ' +1' : ''}`;
+
+/** useFormats, with the texts for shifts, people, and blocks and warnings. */
+export const useShiftFormats = () => {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const timezone = useSelector(selectTimezone);
+  const usersById = useSelector(selectUsersById);
+  const departmentsById = useSelector(selectDepartmentsById);
+  const shiftTypes = useSelector(selectShiftTypes);
+
+  return useMemo(() => {
+    const formatHours = minutes => formats.formatNumber(minutes / 60);
+    const formatShiftTimes = shift => formatWallTimes(getWallTimes(shift, timezone));
+    const getUserName = id => usersById[id]?.name ?? '';
+    const getDepartmentName = id => departmentsById[id]?.name;
+    const formatFinding = ({ code, minutes = 0, limitMinutes = 0, dayCount }) =>
+      t([`scheduling.findingDetail.${code}`, `scheduling.finding.${code}`], {
+        hours: formatHours(minutes),
+        limit: formatHours(limitMinutes),
+        dayCount,
+      });
+
+    return {
+      ...formats,
+      formatHours,
+      formatShiftTimes,
+      getUserName,
+      getDepartmentName,
+      getFirstName: id => getUserName(id).split(' ')[0],
+      getTypeName: shift => findShiftType(shiftTypes, getWallTimes(shift, timezone))?.name,
+      formatShift: shift =>
+        joinDetails(formats.formatInstantDate(shift.start), formatShiftTimes(shift)),
+      formatPosition: shift =>
+        joinDetails(t(`roles.${shift.role}`), getDepartmentName(shift.departmentId)),
+      formatMinimum: ({ shiftTypeId, role }) =>
+        joinDetails(shiftTypes.find(({ id }) => id === shiftTypeId)?.name, t(`roles.${role}`)),
+      formatFindings: findings => joinDetails(...findings.map(formatFinding)),
+      formatWeek: weekStart => formats.formatDateRange(weekStart, addDays(weekStart, 6)),
+      formatWeekday: weekday => formats.formatDate(addDays(REFERENCE_SUNDAY, weekday), 'weekday'),
+      formatWorkload: (minutes, limitMinutes) =>
+        t('scheduling.workload', { hours: formatHours(minutes), limit: formatHours(limitMinutes) }),
+    };
+  }, [t, formats, timezone, usersById, departmentsById, shiftTypes]);
+};

@@ -1,0 +1,110 @@
+import { StyleSheet, View } from 'react-native';
+
+import { isOvernight } from '../../../../domain/scheduling/index.js';
+import { Touchable } from '../../../widgets/index.js';
+import { joinDetails } from '../useShiftFormats.js';
+import { getTimeOfDay, GridChip } from './GridChip.js';
+
+const MAX_CHIP_COUNT = 2;
+
+const shortenTime = time => time.replace(':00', '');
+
+const getTone = ({ shift, startTime, isSick, isElsewhere }) => {
+  if (isSick) return 'sick';
+  if (isElsewhere) return 'neutral';
+  return shift.assigneeId ? getTimeOfDay(startTime) : 'open';
+};
+
+const getCaption = ({ shift, isSick, isElsewhere }, { t, formats }) => {
+  if (isSick) return t('scheduling.sick');
+  if (isElsewhere) return formats.getDepartmentName(shift.departmentId);
+  return shift.assigneeId ? formats.getTypeName(shift) : t(`roles.${shift.role}`);
+};
+
+const listChipLines = (entry, grid) => {
+  const { t, isWide } = grid;
+  const { shift, startTime, endTime, isCarriedOver, isSick } = entry;
+  if (isCarriedOver)
+    return [isWide ? t('scheduling.until', { time: endTime }) : `–${shortenTime(endTime)}`];
+  if (!isWide)
+    return [shortenTime(startTime), isSick ? t('scheduling.sick') : shortenTime(endTime)];
+
+  const caption = [getCaption(entry, grid), isOvernight(entry) && '+1'].filter(Boolean).join(' ');
+  return [
+    `${startTime}–${endTime}`,
+    joinDetails(caption, shift.draft && t('scheduling.draft')),
+  ].filter(Boolean);
+};
+
+const getLabel = (row, { date, entries, timeOffStatus }, grid) => {
+  const { t, formats } = grid;
+  const contents = entries.flatMap(entry => [
+    entry.isCarriedOver
+      ? t('scheduling.until', { time: entry.endTime })
+      : `${entry.startTime} – ${entry.endTime}`,
+    getCaption(entry, grid),
+    entry.shift.draft && t('scheduling.draft'),
+  ]);
+  return [
+    row.user?.name ?? t('scheduling.view.open'),
+    formats.formatDate(date),
+    timeOffStatus && t(`scheduling.timeOffCell.${timeOffStatus}`),
+    ...contents,
+  ]
+    .filter(Boolean)
+    .join(', ');
+};
+
+export const GridCell = ({ row, cell, grid }) => {
+  const { t, isWide, canManage, onCellPress } = grid;
+  const { entries, timeOffStatus } = cell;
+  const shownEntries = entries.length > MAX_CHIP_COUNT ? entries.slice(0, 1) : entries;
+  const hiddenCount = entries.length - shownEntries.length;
+  const style = [styles.cell, isWide && styles.wideCell];
+
+  const chips = (
+    <>
+      {shownEntries.map(entry => (
+        <GridChip
+          key={entry.shift.id}
+          lines={listChipLines(entry, grid)}
+          tone={getTone(entry)}
+          isDashed={entry.shift.draft || !row.user}
+          isSlim={entry.isCarriedOver}
+        />
+      ))}
+      {hiddenCount > 0 && <GridChip isSlim tone="neutral" lines={[`+${hiddenCount}`]} />}
+      {timeOffStatus && (
+        <GridChip
+          tone="neutral"
+          lines={[t(`scheduling.${isWide ? 'timeOffCell' : 'timeOffShort'}.${timeOffStatus}`)]}
+          isDashed={timeOffStatus === 'pending'}
+          isSlim={entries.length > 0}
+        />
+      )}
+    </>
+  );
+
+  if (!canManage && entries.length === 0) return <View style={style}>{chips}</View>;
+  return (
+    <Touchable
+      label={getLabel(row, cell, grid)}
+      onPress={() => onCellPress(row, cell)}
+      style={style}
+    >
+      {chips}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    minWidth: 0,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: 5,
+  },
+  wideCell: { paddingHorizontal: 4 },
+});

@@ -1,0 +1,107 @@
+import clamp from 'lodash/clamp.js';
+import countBy from 'lodash/countBy.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { COLORS, SPACING, TOUCH_TARGET } from '../../../globalStyles/index.js';
+import { usePermission } from '../../../hooks/index.js';
+import { selectToday } from '../../../selectors/index.js';
+import { selectWeekDates, selectWeekRows } from '../../../selectors/scheduling/index.js';
+import { Card, EmptyState, Text } from '../../../widgets/index.js';
+import { useShiftFormats } from '../useShiftFormats.js';
+import { CoverRow } from './CoverRow.js';
+import { GridRow } from './GridRow.js';
+
+const WIDE_NAME_WIDTH = 224;
+const COMPACT_NAME_WIDTH = { min: 52, preferred: 66, max: 120 };
+
+// On a narrow phone the grid takes the page's margins, so that seven touch targets still fit.
+const getCompactLayout = windowWidth => {
+  const spareWidth = windowWidth - 7 * TOUCH_TARGET;
+  const margin = clamp((spareWidth - COMPACT_NAME_WIDTH.preferred) / 2, 0, SPACING.md);
+  const nameWidth = clamp(spareWidth - 2 * margin, COMPACT_NAME_WIDTH.min, COMPACT_NAME_WIDTH.max);
+  return { nameWidth, marginHorizontal: margin - SPACING.md };
+};
+
+const HeaderRow = ({ dates, grid: { formats, isWide, nameWidth } }) => {
+  const today = useSelector(selectToday);
+  const formatCompactDate = date =>
+    `${formats.formatDate(date, 'weekday')[0].toUpperCase()}\n${formats.formatDate(date, 'day')}`;
+
+  return (
+    <View style={[styles.header, { paddingLeft: nameWidth }]}>
+      {dates.map(date => (
+        <Text
+          key={date}
+          variant="label"
+          align="center"
+          color={date === today ? 'accent' : 'text'}
+          style={[styles.day, date === today && styles.today]}
+        >
+          {isWide ? formats.formatDate(date, 'weekdayDay') : formatCompactDate(date)}
+        </Text>
+      ))}
+    </View>
+  );
+};
+
+/** People down and days across. Only the rows in view are rendered. */
+export const WeekGrid = ({ departmentId, weekStart, isWide, onCellPress }) => {
+  const { t } = useTranslation();
+  const formats = useShiftFormats();
+  const canManage = usePermission('shifts.manage');
+  const { width } = useWindowDimensions();
+  const dates = useSelector(state => selectWeekDates(state, departmentId, weekStart));
+  const rows = useSelector(state => selectWeekRows(state, departmentId, weekStart));
+
+  const { nameWidth, marginHorizontal } = isWide
+    ? { nameWidth: WIDE_NAME_WIDTH }
+    : getCompactLayout(width);
+  // Rows and cells take this in place of hooks of their own, of which there would be hundreds.
+  const grid = useMemo(
+    () => ({ t, formats, isWide, nameWidth, canManage, onCellPress }),
+    [t, formats, isWide, nameWidth, canManage, onCellPress]
+  );
+  const firstNameCounts = countBy(rows, row => formats.getFirstName(row.id));
+
+  return (
+    <Card padded={false} style={[styles.card, { marginHorizontal }]}>
+      <HeaderRow dates={dates} grid={grid} />
+      <FlatList
+        data={rows}
+        renderItem={({ item, index }) => (
+          <GridRow
+            row={item}
+            grid={grid}
+            isStriped={index % 2 === 1}
+            needsSurname={firstNameCounts[formats.getFirstName(item.id)] > 1}
+          />
+        )}
+        initialNumToRender={10}
+        windowSize={3}
+      />
+      {rows.length === 1 && (
+        <EmptyState
+          icon="users"
+          title={t('scheduling.noStaff')}
+          message={t('scheduling.noStaffHint')}
+        />
+      )}
+      <CoverRow departmentId={departmentId} dates={dates} grid={grid} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 42,
+    backgroundColor: COLORS.band,
+  },
+  day: { flex: 1, lineHeight: 16 },
+  today: { fontWeight: '700' },
+});
