@@ -63,7 +63,9 @@ export const listFiles = async (context, roomId, query) => {
 export const searchMessages = async (context, { q: searchText, roomId, ...query }) => {
   if (roomId) await assertMember(context, roomId);
   const roomIds = roomId ? [roomId] : (await queryOwnRoomIds(context)).map(row => row.roomId);
-  const messages = queryMessages(context).whereIn('roomId', roomIds).where({ retractedAt: null });
+  const messages = queryMessages(context)
+    .whereIn('roomId', roomIds)
+    .where({ facilityId: context.facility.id, retractedAt: null });
   if (searchText) messages.whereRaw('search_terms @@ ?::tsquery', [toPrefixQuery(searchText)]);
   const options = { orderBy: ['sentAt', 'seq', 'id'], order: 'desc', pageSize: MESSAGE_PAGE_SIZE };
   return listMessagePage(messages, query, options);
