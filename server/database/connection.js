@@ -30,7 +30,8 @@ const convertResult = result => {
 export const connectDatabase = connectionString =>
   knex({
     client: 'pg',
-    connection: { connectionString, keepAlive: true },
+    // JIT compilation takes far longer than any of these queries runs.
+    connection: { connectionString, keepAlive: true, options: '-c jit=off' },
     pool: { min: 0, max: 10 },
     acquireConnectionTimeout: 15_000,
     // Bound values can be residents' names or message text, which must not reach a log.
