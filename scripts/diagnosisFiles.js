@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 const BUNDLED_PATH = new URL('../domain/care/diagnoses.json', import.meta.url);
-const CODE_LINE_PATTERN = /^([A-Z](?:\d[\dA-Z]|[A-Z]\d))\.?([\dA-Z]{0,4})\s+(.+)$/;
+const CODE_LINE_PATTERN = /^([A-Z](?:\d[\dA-Z]|[A-Z]\d))\.?([\dA-Z]{0,4}) (.+)$/;
 
 export const readBundledDiagnoses = async () => JSON.parse(await readFile(BUNDLED_PATH, 'utf8'));
 
@@ -9,7 +9,7 @@ export const readBundledDiagnoses = async () => JSON.parse(await readFile(BUNDLE
 export const parseCmsCodes = text => {
   const titlesByCode = new Map();
   for (const [index, rawLine] of text.split(/\r\n?|\n/).entries()) {
-    const line = rawLine.trim();
+    const line = rawLine.replace(/[\s\p{Cc}]+/gu, ' ').trim();
     const match = CODE_LINE_PATTERN.exec(line);
     if (match) {
       const [, category, subcategory, title] = match;

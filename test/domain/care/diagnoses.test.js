@@ -68,8 +68,11 @@ test('CMS codes gain their dot', () => {
   );
 });
 
-test('a CMS file may have a byte order mark, tabs and blank lines', () => {
-  assert.deepEqual([...parseCmsCodes('\uFEFFX029\tSecond \n\n')], [['X02.9', 'Second']]);
+test('a CMS file may have a byte order mark, any whitespace and blank lines', () => {
+  assert.deepEqual(
+    [...parseCmsCodes('\uFEFFX029\tSecond\u00A0title \n\n')],
+    [['X02.9', 'Second title']]
+  );
 });
 
 test('a line in another layout is rejected with its number', () => {

@@ -1,0 +1,4 @@
+export const openResident = async (phone, name = /Margaret Ellis/) => {
+  await phone.openTab('Residents');
+  await phone.tap(name);
+};
