@@ -4,6 +4,8 @@ import {
   FilePathSource,
   FLAC,
   Input,
+  Logging,
+  LogLevel,
   MP3,
   MP4,
   OGG,
@@ -25,9 +27,13 @@ const DURATION_TOLERANCE_SECONDS = 0.5;
 // Only a corrupt header states a longer time for a file within the size limit.
 const MAX_PLAUSIBLE_SECONDS = 24 * 60 * 60;
 
+// Its warnings about a damaged file would go to the console, outside the server's JSON log.
+Logging.level = LogLevel.Silent;
+
 const readContainer = async input => {
   const tracks = await input.getTracks();
   if (tracks.length !== 1 || !tracks[0].isAudioTrack()) return null;
+  if (!(await tracks[0].getCodec())) return null;
 
   // A header can list packets that a cut-off file no longer holds, so the last one is read.
   const lastPacket = await new EncodedPacketSink(tracks[0]).getPacket(Infinity);

@@ -1,8 +1,9 @@
+import noop from 'lodash/noop.js';
 import sharp from 'sharp';
 
 import { ApiError } from '../../domain/index.js';
 
-const MAX_PIXEL_COUNT = 120_000_000;
+const MAX_PIXEL_COUNT = 65_000_000;
 const MAX_SIDE_PIXELS = 4096;
 const THUMBNAIL_SIDE_PIXELS = 640;
 const SHRINK_TO_FIT = { fit: 'inside', withoutEnlargement: true };
@@ -11,8 +12,9 @@ const UNDECODABLE_MIME_PATTERN = /^image\/(avif|hei)/;
 // Each file is decoded once, so the cache would only hold memory and open files.
 sharp.cache(false);
 
-/** Re-encodes the photo at `path` upright and without metadata, and makes its thumbnail. */
-export const convertPhoto = async (path, mime) => {
+let lastConversion = Promise.resolve();
+
+const encodePhoto = async (path, mime) => {
   if (UNDECODABLE_MIME_PATTERN.test(mime)) {
     throw new ApiError(422, 'photo_unsupported', `file is ${mime}; send JPEG, PNG, WebP or GIF`);
   }
@@ -45,4 +47,14 @@ export const convertPhoto = async (path, mime) => {
     content,
     thumbnail,
   };
+};
+
+/**
+ * Re-encodes the photo at `path` upright and without metadata, and makes its thumbnail. Photos take
+ * turns, which bounds memory and leaves the rest of Node's thread pool to file access and sign-in.
+ */
+export const convertPhoto = (path, mime) => {
+  const conversion = lastConversion.then(() => encodePhoto(path, mime));
+  lastConversion = conversion.then(noop, noop);
+  return conversion;
 };

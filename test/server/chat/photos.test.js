@@ -65,6 +65,14 @@ test('a cut-off photo is refused', async () => {
   await assert.rejects(uploadFile(admin, firstHalf), { status: 422, code: 'photo_damaged' });
 });
 
+test('a photo whose header states too many pixels is refused before decoding', async () => {
+  const bytes = await drawImage(8, 8).jpeg().toBuffer();
+  const frameHeaderOffset = bytes.indexOf(Buffer.from([0xff, 0xc0]));
+  bytes.writeUInt16BE(9000, frameHeaderOffset + 5);
+  bytes.writeUInt16BE(9000, frameHeaderOffset + 7);
+  await assert.rejects(uploadFile(admin, bytes), { status: 422, code: 'photo_unsupported' });
+});
+
 test('a HEIC photo is refused, because its location cannot be removed', async () => {
   const header = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
   await assert.rejects(uploadFile(admin, header), { status: 422, code: 'photo_unsupported' });

@@ -46,6 +46,12 @@ test('a note of 185 s is too long', async () => {
   await assert.rejects(uploadVoiceNote(bytes), { status: 413, code: 'voice_too_long' });
 });
 
+test('a recording in an unknown codec is refused', async () => {
+  const bytes = await readFixture('voice-15s-paused-opus.mp4');
+  bytes.write('none', bytes.indexOf('Opus'));
+  await assert.rejects(uploadVoiceNote(bytes), { status: 422, code: 'voice_invalid' });
+});
+
 test('a PDF is not a voice note', async () => {
   await assert.rejects(uploadVoiceNote(PDF_BYTES), { status: 422, code: 'voice_invalid' });
 });
