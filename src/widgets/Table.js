@@ -70,6 +70,8 @@ export const Table = ({ columns, rows, onRowPress, empty = null, scroll = false 
       {scroll ? (
         <FlatList
           data={rows}
+          // With no row to focus, a keyboard scrolls the list itself.
+          tabIndex={onRowPress ? undefined : 0}
           renderItem={({ item, index }) => renderRow(item, index)}
           initialNumToRender={14}
           windowSize={7}
