@@ -1,0 +1,55 @@
+import maxBy from 'lodash/maxBy.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { isGivenEntry } from '../../../../domain/care/medication/index.js';
+import { selectCurrentUser } from '../../../selectors/index.js';
+import { Card, Column, Row, Tag, Text } from '../../../widgets/index.js';
+import { joinDetails, useMarText } from './useMarText.js';
+
+const Fact = ({ label, value, tag }) => (
+  <Row>
+    <Text variant="caption" style={styles.label}>
+      {label}
+    </Text>
+    <Column grow>
+      <Text variant="strong">{value}</Text>
+    </Column>
+    {tag && <Tag {...tag} />}
+  </Row>
+);
+
+/** What to check before giving `dose`, a result of useLiveDose. */
+export const DoseFacts = ({ dose, isSigning }) => {
+  const { t } = useTranslation();
+  const { describeInstant, describeSchedule, getDoseTag, getUserName } = useMarText();
+  const user = useSelector(selectCurrentUser);
+  const { order, terms, scheduledAt, orderEntries } = dose;
+  const lastGiven = maxBy(orderEntries.filter(isGivenEntry), 'recordedAt');
+  const lastGivenText = lastGiven
+    ? joinDetails(describeInstant(lastGiven.recordedAt), getUserName(lastGiven.userId))
+    : t('mar.neverGiven');
+
+  return (
+    <Card>
+      {!order.prn && (
+        <Fact
+          label={t('mar.scheduledFor')}
+          value={describeInstant(scheduledAt)}
+          tag={getDoseTag(dose)}
+        />
+      )}
+      {order.prn && <Fact label={t('orders.frequency')} value={describeSchedule(terms)} />}
+      {Boolean(terms.instructions) && (
+        <Fact label={t('orders.instructions')} value={terms.instructions} />
+      )}
+      <Fact label={t('mar.lastGiven')} value={lastGivenText} />
+      {isSigning && <Fact label={t('mar.signingAs')} value={user.name} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  label: { width: '28%' },
+});

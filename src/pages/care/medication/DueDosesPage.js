@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { usePermission } from '../../../hooks/index.js';
+import { selectToday } from '../../../selectors/index.js';
+import {
+  selectDoseRound,
+  selectReviewCount,
+  selectUnloadedMarResource,
+} from '../../../selectors/medication/index.js';
+import {
+  EmptyState,
+  Page,
+  ResourceLoadState,
+  SegmentedControl,
+  Table,
+} from '../../../widgets/index.js';
+import { useDepartmentFilter } from '../useDepartmentFilter.js';
+import { DoseSheet } from './DoseSheet.js';
+import { ReviewTable } from './ReviewTable.js';
+import { StaleMarBanner } from './StaleMarBanner.js';
+import { joinDetails, useMarText } from './useMarText.js';
+
+/** The medication round across residents. */
+export const DueDosesPage = () => {
+  const { t } = useTranslation();
+  const { describeInstant } = useMarText();
+  const { departmentFilter, isInDepartment } = useDepartmentFilter();
+  const round = useSelector(selectDoseRound);
+  const reviewCount = useSelector(selectReviewCount);
+  const unloadedResource = useSelector(selectUnloadedMarResource);
+  const today = useSelector(selectToday);
+  const canReview = usePermission('doses.review');
+  const [tab, setTab] = useState('due');
+  const [openDose, setOpenDose] = useState(null);
+
+  if (unloadedResource) {
+    return (
+      <Page title={t('mar.dosesDue')}>
+        <ResourceLoadState resource={unloadedResource} />
+      </Page>
+    );
+  }
+
+  const listDoses = name => round[name].filter(({ resident }) => isInDepartment(resident));
+  const [nextDose] = listDoses('upcoming');
+  const tabs = [
+    { value: 'due', label: t('mar.tab.due', { total: listDoses('due').length }) },
+    { value: 'missed', label: t('mar.tab.missed', { total: listDoses('missed').length }) },
+    canReview && { value: 'review', label: t('mar.tab.review', { total: reviewCount }) },
+  ];
+  const columns = [
+    {
+      key: 'time',
+      title: t('common.time'),
+      width: 64,
+      isStrong: true,
+      render: ({ time }) => time,
+      getDetail: ({ date }) =>
+        date !== today && t(date < today ? 'common.yesterday' : 'common.tomorrow'),
+    },
+    {
+      key: 'resident',
+      title: t('residents.resident'),
+      isStrong: true,
+      render: ({ resident }) => resident.name,
+      getDetail: ({ resident }) => t('residents.roomNumber', { room: resident.room }),
+    },
+    {
+      key: 'drug',
+      title: t('orders.drug'),
+      render: ({ order }) => order.drug,
+      getDetail: ({ terms }) => joinDetails(terms.dose, terms.route),
+    },
+  ];
+  const emptyMessage = nextDose
+    ? t('mar.nextDose', { time: describeInstant(nextDose.scheduledAt) })
+    : t(canReview ? 'mar.noUpcomingHintNurse' : 'mar.noUpcomingHint');
+
+  return (
+    <Page title={t('mar.dosesDue')} scroll={false}>
+      <StaleMarBanner />
+      <SegmentedControl options={tabs.filter(Boolean)} value={tab} onChange={setTab} />
+      {tab === 'review' ? (
+        <ReviewTable onDosePress={setOpenDose} />
+      ) : (
+        <>
+          {departmentFilter}
+          <Table
+            scroll
+            columns={columns}
+            rows={listDoses(tab)}
+            onRowPress={setOpenDose}
+            empty={<EmptyState icon="pill" title={t(`mar.empty.${tab}`)} message={emptyMessage} />}
+          />
+        </>
+      )}
+      {openDose && <DoseSheet openedDose={openDose} onClose={() => setOpenDose(null)} />}
+    </Page>
+  );
+};

@@ -1,0 +1,58 @@
+import { createWard, TUESDAY } from '../../server/medication/support.js';
+import { checkScreen, expect, test } from '../support/fixtures.js';
+import { expectButton, openMar } from './steps.js';
+
+let ward;
+let phone;
+test.beforeEach(async ({ server, openPhone }) => {
+  ward = await createWard(server, { allergies: ['penicillin'] });
+  phone = await openPhone(ward.nurse);
+  await openMar(phone);
+});
+
+test('an order for a penicillin drug is saved only once its warning is confirmed', async () => {
+  await checkScreen(phone, 'medication-empty');
+  await phone.tap('Add order');
+  await phone.fill('Drug', 'Amoxicillin');
+  await phone.fill('Dose', '500 mg');
+  await phone.fill('Route', 'By mouth');
+  await phone.choose('How often', 'Every day');
+  await phone.fill('Time 1', '0900');
+  await checkScreen(phone, 'medication-order');
+  await phone.tap('Save order');
+  await phone.expectText('Amoxicillin is in the same drug class as the allergy “penicillin”.');
+  await checkScreen(phone, 'medication-allergy');
+  await phone.tap('Cancel');
+  expect(await ward.listDoses()).toEqual([]);
+
+  await phone.tap('Save order');
+  await phone.tap('Confirm and save');
+  await expectButton(phone, 'Amoxicillin, 09:00, Later');
+});
+
+test("changed times start tomorrow, after today's doses are shown", async () => {
+  await ward.addOrder();
+  await phone.tap('Change or stop Amlodipine');
+  await phone.fill('Time 1', '1000');
+  await phone.getByText('09:00 Later').last().scrollIntoViewIfNeeded();
+  await checkScreen(phone, 'medication-change');
+  await phone.tap('Save order');
+
+  await phone.expectText('From tomorrow: 5 mg · By mouth · Every day · 10:00');
+  expect(await ward.listResults()).toEqual(['09:00 due']);
+  expect(await ward.listResults(TUESDAY)).toEqual(['10:00 due']);
+});
+
+test('an order that matches a new allergy is marked, and can be stopped', async () => {
+  await ward.addOrder({ drug: 'Naproxen' });
+  await ward.changeResident({ allergies: ['penicillin', 'aspirin'] });
+  await phone.expectText('Matches a new allergy');
+  await phone.tap('Change or stop Naproxen');
+  await checkScreen(phone, 'medication-new-allergy');
+  await phone.tap('Stop order');
+  await phone.expectText('Stop Naproxen?');
+  await phone.tap('Stop order');
+
+  await phone.expectText(/^Stopped · Today/);
+  expect(await ward.listDoses()).toEqual([]);
+});
