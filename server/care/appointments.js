@@ -67,7 +67,7 @@ export const updateAppointment = async (context, id, { version, followUpDate, ..
 };
 
 export const createAppointment = async (context, { id, residentId, followUpOf, ...content }) => {
-  if (await isRepeatedCreate(context, 'appointments', id)) {
+  if (await isRepeatedCreate(context, 'appointments', { id, residentId })) {
     return updateAppointment(context, id, { ...content, version: INITIAL_VERSION });
   }
   assertResidentActive(await lockResident(context, residentId));

@@ -68,7 +68,7 @@ export const updateCarePlan = async (context, id, { version, interventions: item
 };
 
 export const createCarePlan = async (context, { id, residentId, ...content }) => {
-  if (await isRepeatedCreate(context, 'carePlans', id)) {
+  if (await isRepeatedCreate(context, 'carePlans', { id, residentId })) {
     return updateCarePlan(context, id, { ...content, version: INITIAL_VERSION });
   }
   assertResidentActive(await lockResident(context, residentId));

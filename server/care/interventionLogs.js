@@ -8,7 +8,7 @@ import { filterByDates, isRepeatedCreate } from './queries.js';
 /** Stores the log whatever has since happened to its plan. A resend returns the stored log. */
 export const createInterventionLog = async (context, body) => {
   const { user, now } = context;
-  if (await isRepeatedCreate(context, 'interventionLogs', body.id)) {
+  if (await isRepeatedCreate(context, 'interventionLogs', pick(body, 'id', 'interventionId'))) {
     return getRecord(context, 'interventionLogs', body.id);
   }
   const intervention = await getRecord(context, 'interventions', body.interventionId);

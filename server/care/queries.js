@@ -10,11 +10,14 @@ import { acquireLock, queryTable } from '../database/index.js';
  */
 export const INITIAL_VERSION = 1;
 
-/** True if an earlier request created the client-generated `id`. Concurrent requests serialize. */
-export const isRepeatedCreate = async (context, table, id) => {
-  if (!id) return false;
-  await acquireLock(context, `${table}:${id}`);
-  return Boolean(await queryTable(context, table).where({ id }).first('id'));
+/**
+ * True if an earlier request created the record with `keys`: the client-generated `id` and any
+ * immutable columns. Concurrent requests with one `id` serialize.
+ */
+export const isRepeatedCreate = async (context, table, keys) => {
+  if (!keys.id) return false;
+  await acquireLock(context, `${table}:${keys.id}`);
+  return Boolean(await queryTable(context, table).where(keys).first('id'));
 };
 
 export const hasChanges = (record, fields) => !isEqual(pick(record, Object.keys(fields)), fields);

@@ -58,7 +58,7 @@ export const updateResident = async (context, id, { version, ...fields }) => {
 };
 
 export const createResident = async (context, { id, ...fields }) => {
-  if (await isRepeatedCreate(context, 'residents', id)) {
+  if (await isRepeatedCreate(context, 'residents', { id })) {
     return updateResident(context, id, { ...fields, version: INITIAL_VERSION });
   }
   assertBirthDate(context, fields.dob);

@@ -63,7 +63,7 @@ export const ResidentPage = ({ navigation, route }) => {
 
   return (
     <Page title={t('residents.resident')} actions={actions} scroll={false} padded={false}>
-      <ScrollView style={styles.summary} contentContainerStyle={styles.content}>
+      <ScrollView persistentScrollbar style={styles.summary} contentContainerStyle={styles.content}>
         <ResidentSummary resident={resident} />
       </ScrollView>
       <SegmentedControl
@@ -74,7 +74,7 @@ export const ResidentPage = ({ navigation, route }) => {
       />
       <ScrollView
         key={`${residentId} ${tab}`}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, styles.tabContent]}
         keyboardShouldPersistTaps="handled"
       >
         {dischargedAt && (
@@ -98,6 +98,7 @@ export const ResidentPage = ({ navigation, route }) => {
 const styles = StyleSheet.create({
   // Pinned above the tabs. It scrolls only if a long allergy list would fill the screen.
   summary: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
-  tabs: { marginHorizontal: SPACING.md },
+  tabs: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
+  tabContent: { paddingTop: SPACING.xs },
   content: { gap: SPACING.md, padding: SPACING.md },
 });

@@ -25,9 +25,13 @@ import { useDepartmentFilter } from './useDepartmentFilter.js';
 const ResidentTags = ({ resident }) => {
   const { t } = useTranslation();
   const awayPeriod = useSelector(state => findAwayPeriod(resident, selectNow(state)));
+  const hasAllergies = resident.allergies.length > 0;
   return (
     <Column gap="xs" align="flex-end">
-      {resident.allergies.length > 0 && <Tag tone="danger" label={t('residents.allergies')} />}
+      {hasAllergies && <Tag tone="danger" label={t('residents.allergies')} />}
+      {!hasAllergies && !resident.noKnownAllergies && (
+        <Tag tone="caution" label={t('residents.allergiesNotRecorded')} />
+      )}
       {awayPeriod && <Tag tone="caution" label={t('residents.away')} />}
     </Column>
   );
@@ -42,7 +46,7 @@ const listColumns = (departmentsById, t) => [
     render: ({ name }) => name,
     getDetail: ({ departmentId }) => departmentsById[departmentId]?.name,
   },
-  { key: 'tags', width: 88, align: 'right', render: row => <ResidentTags resident={row} /> },
+  { key: 'tags', width: 96, align: 'right', render: row => <ResidentTags resident={row} /> },
 ];
 
 export const ResidentsPage = ({ navigation }) => {

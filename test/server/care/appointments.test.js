@@ -34,6 +34,11 @@ test('a create sent twice stores one appointment and one follow-up', async () =>
   );
 });
 
+test('a repeated create for a different resident is refused', async () => {
+  const { id } = await addAppointment(resident, { id: randomUUID() });
+  await assert.rejects(addAppointment(await addResident(), { id }), { status: 409 });
+});
+
 test('a follow-up sent twice without an id is stored once', async () => {
   const appointment = await addAppointment(resident);
   await Promise.all([addFollowUp(appointment), addFollowUp(appointment)]);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -21,6 +22,8 @@ export const AppointmentFormPage = ({ route }) => {
   const appointment = useRecord('appointments', appointmentId);
   const precedingAppointment = useRecord('appointments', followUpOf);
   const followUp = useSelector(state => selectFollowUp(state, appointmentId));
+  // Fixed at opening: hiding the field later would drop a typed date without a message.
+  const [offersFollowUp] = useState(!followUp && !followUpOf);
   const { original, identity, saveRecord, closeEditor } = useRecordEditor(
     'appointments',
     appointment
@@ -41,13 +44,12 @@ export const AppointmentFormPage = ({ route }) => {
     { name: 'date', type: 'date', label: t('common.date'), isHalfWidth: true },
     { name: 'time', type: 'time', label: t('common.time'), isHalfWidth: true },
     { name: 'place', label: t('appointments.place') },
-    {
+    offersFollowUp && {
       name: 'followUpDate',
       type: 'date',
       label: t('appointments.followUpDate'),
       hint: t('appointments.followUpHint'),
       optional: true,
-      isVisible: () => !followUp && !followUpOf,
     },
   ];
 

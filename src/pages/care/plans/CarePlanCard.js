@@ -6,7 +6,16 @@ import { findAwayPeriod, getLogStatus, isReviewDue } from '../../../../domain/ca
 import { useFormats, usePermission, useRecordQuery } from '../../../hooks/index.js';
 import { selectInterventionsByPlanId } from '../../../selectors/care/index.js';
 import { selectNow, selectToday } from '../../../selectors/index.js';
-import { Card, Column, ListRow, LoadState, Row, Tag, Text } from '../../../widgets/index.js';
+import {
+  Card,
+  Column,
+  ListRow,
+  LoadState,
+  ResourceLoadState,
+  Row,
+  Tag,
+  Text,
+} from '../../../widgets/index.js';
 import { CarePlanActions } from './CarePlanActions.js';
 import { InterventionTags } from './InterventionTags.js';
 
@@ -69,7 +78,9 @@ export const CarePlanCard = ({ resident, plan, onLog }) => {
   return (
     <Card padded={false}>
       <PlanOverview plan={plan} />
-      <LoadState {...loadState}>{interventions.map(renderIntervention)}</LoadState>
+      <ResourceLoadState resource="interventions">
+        <LoadState {...loadState}>{interventions.map(renderIntervention)}</LoadState>
+      </ResourceLoadState>
       <CarePlanActions resident={resident} plan={plan} />
     </Card>
   );

@@ -1,8 +1,7 @@
-import once from 'lodash/once.js';
-import { Suspense, use, useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createDiagnosisIndex, searchDiagnoses } from '../../../../domain/care/index.js';
+import { searchDiagnoses } from '../../../../domain/care/index.js';
 import {
   Button,
   Column,
@@ -13,19 +12,14 @@ import {
   Table,
   TextField,
 } from '../../../widgets/index.js';
-
-// The list is evaluated and indexed on the first lookup, not when the app starts.
-const loadDiagnosisIndex = once(async () => {
-  const { default: rows } = await import('../../../../domain/care/diagnoses.json');
-  return createDiagnosisIndex(rows);
-});
+import { getDiagnosisIndex } from './diagnosisIndex.js';
 
 const DiagnosisResults = ({ searchText, onSelect }) => {
   const { t } = useTranslation();
-  const index = use(loadDiagnosisIndex());
   const rows = useMemo(
-    () => searchDiagnoses(index, searchText).map(match => ({ ...match, id: match.code })),
-    [index, searchText]
+    () =>
+      searchDiagnoses(getDiagnosisIndex(), searchText).map(match => ({ ...match, id: match.code })),
+    [searchText]
   );
 
   return (
@@ -57,7 +51,8 @@ const DiagnosisResults = ({ searchText, onSelect }) => {
 const DiagnosisSheet = ({ onSelect, onClose }) => {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
+  // Null on the first render, so that the sheet opens before the index is built.
+  const deferredSearchText = useDeferredValue(searchText, null);
 
   return (
     <Sheet
@@ -72,9 +67,9 @@ const DiagnosisSheet = ({ onSelect, onClose }) => {
         value={searchText}
         onChange={setSearchText}
       />
-      <Suspense fallback={<LoadState isLoading />}>
+      <LoadState isLoading={deferredSearchText === null}>
         <DiagnosisResults searchText={deferredSearchText} onSelect={onSelect} />
-      </Suspense>
+      </LoadState>
     </Sheet>
   );
 };
