@@ -1,18 +1,31 @@
 import { createSynonymLookup, hasValue } from './cells.js';
 import { readDates } from './dates.js';
-import { askForRole, createIdResolver, findRole } from './matching.js';
+import { askForRole, createIdResolver, createNameMatcher, findRole } from './matching.js';
 import { ANSWERS } from './schemas.js';
 import { createTimesReader } from './shiftCodes.js';
 
 const findPlaceholder = createSynonymLookup({
-  open: 'open, open shift, open shifts, unassigned, vacant, sin asignar, vacante',
+  open: 'open, open shift, open shifts, unassigned, vacant, turnos libres, sin asignar, vacante',
 });
 
 const createAssigneeResolver = (users, { isGrid, review }) => {
   const resolveId = createIdResolver(review, 'person', users, [ANSWERS.OPEN]);
   const idsByEmail = new Map(users.map(({ email, id }) => [email, id]));
+  const matchName = createNameMatcher(users);
+
+  // Someone who edits an exported file may change the name and leave the email address.
+  const resolveByEmail = (name, email) => {
+    const id = idsByEmail.get(email.text.toLowerCase());
+    const hasNameColumn = name.column !== email.column;
+    const isConsistent =
+      !hasNameColumn || matchName(name.text).candidates.some(user => user.id === id);
+    return id && isConsistent
+      ? id
+      : resolveId({ ...name, text: `${name.text} ${email.text}`.trim() });
+  };
+
   return ({ name, email }) => {
-    if (hasValue(email)) return idsByEmail.get(email.text.toLowerCase()) ?? resolveId(email);
+    if (hasValue(email)) return resolveByEmail(name, email);
     // An empty name is an open shift in a list, but in a grid it is often a merged cell.
     if (!name.text) return isGrid ? review.reportProblem('missing_name', name) : ANSWERS.OPEN;
     if (findPlaceholder(name.text)) return ANSWERS.OPEN;

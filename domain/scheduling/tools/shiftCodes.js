@@ -6,7 +6,7 @@ import { isTimeLike, listTimeReadings, splitTimeRange } from './times.js';
 
 const findAbsence = createSynonymLookup({
   off: 'off, day off, rest, rest day, libre, descanso',
-  leave: 'al, annual leave, leave, holiday, vacation, time off, sick, vacaciones, baja',
+  leave: 'al, annual leave, leave, holiday, vacation, time off, sick, vacaciones, permiso, baja',
 });
 
 const readTimeRange = (cell, [startText, endText], review) => {

@@ -3,6 +3,7 @@ import dropRightWhile from 'lodash/dropRightWhile.js';
 import isEmpty from 'lodash/isEmpty.js';
 import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
+import trimEnd from 'lodash/trimEnd.js';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/universal';
 
@@ -26,13 +27,14 @@ const decodeText = bytes => {
 };
 
 const parseCsv = bytes => {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const text = trimEnd(decodeText(bytes).replace(/\r\n?/g, '\n'), `\n ${DELIMITERS.join('')}`);
   // Papa Parse's own guess expects rows of equal length, which a title above the table defeats.
   const delimiter = maxBy(
     DELIMITERS,
     each => Papa.parse(text, { delimiter: each, preview: 50 }).data.flat().length
   );
-  const { data, errors } = Papa.parse(text, { delimiter });
+  const { data, errors } = Papa.parse(text, { delimiter, preview: IMPORT_LIMITS.rowCount + 1 });
+  assertWithinLimit('too_many_rows', data.length, IMPORT_LIMITS.rowCount);
   if (errors.length > 0) {
     const row = errors[0].row + 1;
     throw new ApiError(422, 'unbalanced_quote', `Row ${row}: ${errors[0].message}`, { row });

@@ -13,7 +13,7 @@ const PARSER_ARGUMENTS = ['--max-old-space-size=160', PARSER_PATH];
 const PARSER_OPTIONS = { timeout: 15_000, maxBuffer: 8 * MEGABYTE, env: {} };
 
 // A tiny workbook can describe billions of cells. Only a separate process contains the resulting
-// out-of-memory abort: in a worker thread, a large allocation still ends the server.
+// out-of-memory abort: in a worker thread, a large allocation can still end the server.
 const runParserProcess = async bytes => {
   const execution = promisify(execFile)(process.execPath, PARSER_ARGUMENTS, PARSER_OPTIONS);
   execution.child.stdin.on('error', noop).end(bytes);

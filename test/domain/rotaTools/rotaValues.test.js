@@ -102,3 +102,12 @@ test('an unknown code is asked about once', () => {
     ['shiftType:ld']
   );
 });
+
+test("a name beside someone else's email address is asked about", () => {
+  const { shifts, questions } = planImport([
+    'Name|Email|2027-10-04',
+    'Wen Zhao|ines@example.org|E',
+  ]);
+  assert.deepEqual(shifts, []);
+  assert.equal(questions[0].kind, 'person');
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { sendBulkRequest } from '../../../actions/rotaTools/index.js';
+import { writeShifts } from '../../../actions/scheduling/index.js';
 import { useFormats, useRecord, useToast } from '../../../hooks/index.js';
 import { Banner, Button, Page, Row, useDialog } from '../../../widgets/index.js';
 import { FillProposal } from './FillProposal.js';
@@ -13,7 +14,7 @@ import { RangeControls, toWeekRange } from './RangeControls.js';
 export const FillShiftsPage = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { formatDateRange } = useFormats();
-  const { confirm } = useDialog();
+  const { confirm, inform } = useDialog();
   const dispatch = useDispatch();
   const showToast = useToast();
   const [range, setRange] = useState(() => toWeekRange(route.params));
@@ -26,6 +27,12 @@ export const FillShiftsPage = ({ navigation, route }) => {
     setExcludedIds([]);
     // The controls may have been changed during the request.
     setRange(range);
+  };
+
+  const addShortfalls = async () => {
+    const count = await dispatch(writeShifts('/shifts/open-shortfalls', range));
+    if (count > 0) showToast(t('scheduling.draftsAdded', { count }));
+    else await inform({ title: t('fill.noShortfalls'), message: t('fill.noShortfallsHint') });
   };
 
   if (!proposal) {
@@ -41,7 +48,9 @@ export const FillShiftsPage = ({ navigation, route }) => {
           />
         }
       >
-        <RangeControls range={range} onChange={setRange} />
+        <RangeControls range={range} onChange={setRange}>
+          <Button icon="plus" label={t('fill.addShortfalls')} onPress={addShortfalls} />
+        </RangeControls>
         <Banner tone="neutral" title={t('fill.introTitle')} message={t('fill.intro')} />
       </Page>
     );

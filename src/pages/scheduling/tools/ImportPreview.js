@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, EmptyState, SegmentedControl, Table, Text } from '../../../widgets/index.js';
+import {
+  Banner,
+  Card,
+  Column,
+  EmptyState,
+  SegmentedControl,
+  Table,
+  Text,
+} from '../../../widgets/index.js';
 import { formatCellPosition } from './formatCellPosition.js';
 import { ImportQuestions } from './ImportQuestions.js';
 
@@ -52,9 +60,11 @@ export const ImportPreview = ({ preview, itemsLabel, ItemsTable, onAnswer }) => 
     <>
       <Banner {...describePreview(preview, t)} />
       {unusedHeadings.length > 0 && (
-        <Text variant="caption" numberOfLines={2}>
-          {t('import.unusedHeadings', { headings: unusedHeadings.join(', ') })}
-        </Text>
+        <Column>
+          <Text variant="caption" numberOfLines={2}>
+            {t('import.unusedHeadings', { headings: unusedHeadings.join(', ') })}
+          </Text>
+        </Column>
       )}
       {tabs.length > 1 && <SegmentedControl options={tabs} value={tab} onChange={setChosenTab} />}
       {tab === 'questions' && <ImportQuestions questions={questions} onAnswer={onAnswer} />}

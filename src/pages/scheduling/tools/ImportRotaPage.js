@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { IMPORT_LIMITS } from '../../../../domain/scheduling/tools/limits.js';
-import { sendRequest } from '../../../actions/index.js';
+import { deleteBatch } from '../../../actions/scheduling/index.js';
 import { useFormats, useToast } from '../../../hooks/index.js';
-import { selectDepartmentsById, selectUsersById } from '../../../selectors/index.js';
 import { Banner, Button, Card, EmptyState, Page, Table, Text } from '../../../widgets/index.js';
+import { Findings } from '../Findings.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 import { useOutcomeColumn, useShiftColumn } from './columns.js';
 import { ExampleTable } from './ExampleTable.js';
 import { ImportPage } from './ImportPage.js';
@@ -14,18 +15,13 @@ import { DepartmentSelect } from './RangeControls.js';
 
 const RotaItemsTable = ({ items }) => {
   const { t } = useTranslation();
-  const usersById = useSelector(selectUsersById);
-  const departmentsById = useSelector(selectDepartmentsById);
+  const { getUserName, formatPosition } = useShiftFormats();
 
-  const renderAssignee = ({ assigneeId, role, departmentId, warnings }) => (
+  const renderAssignee = ({ shift, warnings }) => (
     <>
-      <Text>{assigneeId ? usersById[assigneeId]?.name : t('import.answer.open')}</Text>
-      <Text variant="caption">{`${t(`roles.${role}`)} · ${departmentsById[departmentId]?.name}`}</Text>
-      {warnings.map(({ code }) => (
-        <Text key={code} variant="label" color="caution">
-          {t(`scheduling.finding.${code}`)}
-        </Text>
-      ))}
+      <Text>{shift.assigneeId ? getUserName(shift.assigneeId) : t('scheduling.openShift')}</Text>
+      <Text variant="caption">{formatPosition(shift)}</Text>
+      <Findings check={{ warnings }} />
     </>
   );
   const columns = [
@@ -58,7 +54,7 @@ export const ImportRotaPage = ({ navigation, route }) => {
   };
 
   const undoImport = async () => {
-    await dispatch(sendRequest({ method: 'DELETE', path: `/shift-batches/${result.batchId}` }));
+    await dispatch(deleteBatch(result.batchId));
     showToast(t('importRota.undone'));
     setResult(null);
   };
