@@ -122,6 +122,7 @@ export const rankCandidates = (workloads, slot) => {
     candidate => !isAvailable(candidate),
     ({ blocks }) => blocks.length,
     ({ userId }) => !canFillRole(workloads.get(userId).role, slot.role),
+    ({ warnings }) => warnings.some(({ code }) => code === 'short_rest'),
     ({ warnings }) => warnings.filter(({ code }) => code !== 'other_department').length,
     ({ warnings }) => warnings.length,
     ({ userId }) => workloads.get(userId).role !== slot.role,

@@ -40,6 +40,12 @@ export const summarizeShift = shift => pick(shift, 'id', 'departmentId', 'role',
 
 export const isOvernight = ({ startTime, endTime }) => endTime < startTime;
 
+/** Early, late or night: what colours a shift. */
+export const getTimeOfDay = startTime => {
+  if (startTime < '04:00' || startTime >= '18:00') return 'night';
+  return startTime < '12:00' ? 'early' : 'late';
+};
+
 const getEndDate = wallTimes => addDays(wallTimes.date, isOvernight(wallTimes) ? 1 : 0);
 
 /** The `{ start, end }` instants of generated `{ date, startTime, endTime }`. */

@@ -14,7 +14,7 @@ import {
 } from '../../domain/scheduling/index.js';
 import { getRecord } from '../database/index.js';
 import { queueSchedulingMails } from './mails.js';
-import { createNotices } from './notices.js';
+import { createNotices, deleteOfferNotices } from './notices.js';
 import { queryPendingRequests } from './requestOutcomes.js';
 import { loadWorkloads } from './rota.js';
 import { getVisibleShift, queryVisibleShifts } from './shiftReads.js';
@@ -86,6 +86,8 @@ export const offerShift = async (context, id, { version }) => {
     .filter(candidate => isAvailable(candidate) && candidate.userId !== before.assigneeId)
     .filter(({ userId }) => canFillRole(workloads.get(userId).role, shift.role))
     .map(({ userId }) => ({ userId, content: { shift: summarizeShift(shift) } }));
+  // The recipients of an earlier offer of this shift may no longer be free.
+  await deleteOfferNotices(context, id);
   await createNotices(context, 'offer', notices);
   await queueSchedulingMails(context, 'offer', notices);
   return { ...shift, recipientCount: notices.length };

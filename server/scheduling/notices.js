@@ -11,17 +11,21 @@ import { queueSchedulingMails } from './mails.js';
 
 const RETENTION_MINUTES = 60 * 24 * 60;
 
+const publishNoticeChanges = (context, rows) => {
+  const ids = rows.map(({ id }) => id);
+  const userIds = uniq(rows.map(({ userId }) => userId));
+  return publishChange(context, 'schedule-notices', ids, { userIds });
+};
+
 /** Stores in-app notices of one `kind`. Each is `{ userId, content }`. */
 export const createNotices = async (context, kind, notices) => {
   if (notices.length === 0) return;
   const { db, facility, now } = context;
   const rows = await db('scheduleNotices').insert(
     notices.map(notice => ({ ...notice, kind, facilityId: facility.id, createdAt: now })),
-    ['id']
+    ['id', 'userId']
   );
-  const ids = rows.map(({ id }) => id);
-  const userIds = uniq(notices.map(({ userId }) => userId));
-  await publishChange(context, 'schedule-notices', ids, { userIds });
+  await publishNoticeChanges(context, rows);
 };
 
 export const queryOwnNotices = context =>
@@ -31,6 +35,14 @@ export const dismissNotices = async (context, ids) => {
   await queryOwnNotices(context).whereIn('id', ids).delete();
   await publishChange(context, 'schedule-notices', ids, { userIds: [context.user.id] });
   return { ids };
+};
+
+export const deleteOfferNotices = async (context, shiftId) => {
+  const rows = await queryTable(context, 'scheduleNotices')
+    .where({ kind: 'offer' })
+    .whereRaw("content -> 'shift' ->> 'id' = ?", [shiftId])
+    .delete(['id', 'userId']);
+  await publishNoticeChanges(context, rows);
 };
 
 export const deleteOldNotices = async ({ db, now }) => {

@@ -33,6 +33,25 @@ test('the form refuses an overlapping shift and keeps what was typed', async ({
   expect(await listShifts('2027-10-04', '2027-10-10')).toHaveLength(1);
 });
 
+test('a manager edits a published shift, then cancels it', async ({ server, openPhone }) => {
+  const { manager, ana, addShift } = await createRota(server, MONDAY_MORNING);
+  await addShift(ana, '2027-10-05');
+  const phone = await openPhone(manager);
+  await phone.openTab('Schedule');
+  await phone.tap(/^Ana Silva, Tue 5 Oct/);
+  await phone.tap('Edit');
+  await phone.tap('Night', 'checkbox');
+  await phone.tap('Save');
+  await phone.expectText('Tue 5 Oct · 07:00 – 15:00 → Tue 5 Oct · 23:00 – 07:00 +1');
+
+  await phone.tap('Cancel shift');
+  await phone.expectText('Cancel this shift?');
+  await phone.tap('Cancel shift');
+  await phone.expectText('Restore shift');
+  await phone.tap('Back');
+  await expect(phone.getByRole('button', 'Ana Silva, Tue 5 Oct')).toBeVisible();
+});
+
 test('a manager plans and publishes a week, and staff get it live', async ({
   server,
   openPhone,

@@ -132,6 +132,19 @@ test('an offer reaches free staff of any department, and nobody sick or working'
   assert.equal((await postRequest(outsider, 'pickup', shift)).status, 'pending');
 });
 
+test('a second offer of a shift is not shown to the person who took it and fell sick', async () => {
+  const { manager, ben, addShift, editShift } = await createRota(server);
+  const offerShift = ({ id, version }) => manager.post(`/shifts/${id}/offer`, { version });
+  const offered = await offerShift(await addShift(null, '2027-10-02'));
+  const taken = await editShift(offered, { assigneeId: ben.id });
+  await reportSick(ben, taken);
+  await offerShift(taken);
+  assert.deepEqual(
+    (await listNotices(ben)).filter(({ kind }) => kind === 'offer'),
+    []
+  );
+});
+
 test('someone reported sick is not on shift', async () => {
   const { facility, ana, ben, addShift } = await createRota(server);
   await reportSick(ana, await addShift(ana, '2027-10-01'));

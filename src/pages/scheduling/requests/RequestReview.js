@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { COLORS, RADIUS, SPACING } from '../../../globalStyles/index.js';
 import { useRemoteData } from '../../../hooks/index.js';
 import { selectRotaRevision } from '../../../selectors/scheduling/index.js';
-import { Column, LoadState, Text } from '../../../widgets/index.js';
+import { Banner, Column, LoadState, Text } from '../../../widgets/index.js';
 import { Findings } from '../Findings.js';
 import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
 
@@ -60,14 +60,19 @@ const CoverEffects = ({ effects }) => {
 /** What approval would do to each person and to cover. `children` appear once that has loaded. */
 export const RequestReview = ({ request, children }) => {
   const { t } = useTranslation();
+  const { formatError } = useShiftFormats();
   const review = useRemoteData(
     { path: `/shift-requests/${request.id}/review` },
     useSelector(selectRotaRevision)
   );
-  const { people = [], coverEffects = [] } = review.data ?? {};
+  const failure = review.error && (
+    <Banner tone="caution" message={formatError(review.error)} onPress={review.retry} />
+  );
+  if (!review.data) return failure ?? <LoadState isLoading />;
 
+  const { people, coverEffects } = review.data;
   return (
-    <LoadState {...review}>
+    <>
       <Column gap="sm" style={styles.panel}>
         {people.map(person => (
           <PersonEffect key={person.userId} person={person} />
@@ -78,8 +83,9 @@ export const RequestReview = ({ request, children }) => {
           <Text variant="caption">{t('scheduling.noShiftsAffected')}</Text>
         )}
       </Column>
+      {failure}
       {children}
-    </LoadState>
+    </>
   );
 };
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import keyBy from 'lodash/keyBy.js';
+import truncate from 'lodash/truncate.js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -8,12 +9,24 @@ import { editShift } from '../../../actions/scheduling/index.js';
 import { useToast } from '../../../hooks/index.js';
 import { selectNow } from '../../../selectors/index.js';
 import { selectShiftRequests } from '../../../selectors/scheduling/index.js';
-import { Button, CallButton, Page, Row, Text, useDialog } from '../../../widgets/index.js';
+import { Banner, Button, CallButton, Page, Row, useDialog } from '../../../widgets/index.js';
 import { useWarningConfirmation } from '../candidates.js';
 import { RecordLoader } from '../RecordLoader.js';
 import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
 import { CandidateList } from './CandidateList.js';
-import { ShiftSummary } from './ShiftSummary.js';
+
+// Leaves room for the list. The request has the whole note.
+const MAX_NOTE_LENGTH = 100;
+
+const getStateKey = ({ status, offered }, sickReport) => {
+  if (sickReport) return 'scheduling.request.sick';
+  if (offered) return 'scheduling.action.offer';
+  return {
+    open: 'scheduling.openShift',
+    assigned: 'scheduling.assigned',
+    cancelled: 'scheduling.cancelled',
+  }[status];
+};
 
 const CoverChoices = ({ shift }) => {
   const { t } = useTranslation();
@@ -22,7 +35,7 @@ const CoverChoices = ({ shift }) => {
   const showToast = useToast();
   const { confirm } = useDialog();
   const confirmWarnings = useWarningConfirmation();
-  const { getUserName } = useShiftFormats();
+  const { formatShift, formatPosition, getUserName } = useShiftFormats();
   const requests = useSelector(state => selectShiftRequests(state, shift.id));
   const hasEnded = useSelector(selectNow) >= shift.end;
 
@@ -80,6 +93,7 @@ const CoverChoices = ({ shift }) => {
   return (
     <Page
       title={t(needsCover ? 'scheduling.findCover' : 'scheduling.reassign')}
+      subtitle={formatShift(shift)}
       scroll={false}
       footer={
         canOffer && (
@@ -92,18 +106,14 @@ const CoverChoices = ({ shift }) => {
         )
       }
     >
-      <ShiftSummary shift={shift}>
-        {shift.status === 'assigned' && (
-          <Text color={sickReport ? 'danger' : 'text'} numberOfLines={3}>
-            {joinDetails(
-              t(sickReport ? 'scheduling.request.sick' : 'scheduling.assigned', {
-                name: getUserName(shift.assigneeId),
-              }),
-              sickReport?.requestNote
-            )}
-          </Text>
+      <Banner
+        tone={sickReport ? 'danger' : 'neutral'}
+        title={t(getStateKey(shift, sickReport), { name: getUserName(shift.assigneeId) })}
+        message={joinDetails(
+          formatPosition(shift),
+          truncate(sickReport?.requestNote, { length: MAX_NOTE_LENGTH })
         )}
-      </ShiftSummary>
+      />
       {shift.status !== 'cancelled' && (
         <CandidateList
           shift={shift}

@@ -4,7 +4,7 @@ import { getShiftMinutes } from '../../../../domain/scheduling/index.js';
 import { Card, Column, Row, Tag, Text } from '../../../widgets/index.js';
 import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
 
-/** The card at the top of every page about one shift. */
+/** The card at the top of a page about one shift. */
 export const ShiftSummary = ({ shift, children }) => {
   const { t } = useTranslation();
   const formats = useShiftFormats();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { resolveShiftTimes } from '../../../../domain/scheduling/index.js';
+import { getTimeOfDay, resolveShiftTimes } from '../../../../domain/scheduling/index.js';
 import { createRecord } from '../../../actions/index.js';
 import { TOUCH_TARGET } from '../../../globalStyles/index.js';
 import { usePermission } from '../../../hooks/index.js';
@@ -24,7 +24,7 @@ import {
 import { useAssigneeCheck, useWarningConfirmation } from '../candidates.js';
 import { Findings } from '../Findings.js';
 import { formatWallTimes, useShiftFormats } from '../useShiftFormats.js';
-import { getTimeOfDay, GridChip } from './GridChip.js';
+import { GridChip } from './GridChip.js';
 
 const OPEN_SHIFT_ROLES = ['nurse', 'care_staff'];
 
@@ -143,5 +143,6 @@ export const CellSheet = ({ user, date, shifts, departmentId, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  code: { width: TOUCH_TARGET },
+  // The margin reserves a line for findings, so that rows do not move when those arrive.
+  code: { width: TOUCH_TARGET, marginVertical: 6 },
 });

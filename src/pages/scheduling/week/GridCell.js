@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { isOvernight } from '../../../../domain/scheduling/index.js';
+import { getTimeOfDay, isOvernight } from '../../../../domain/scheduling/index.js';
 import { Touchable } from '../../../widgets/index.js';
-import { joinDetails } from '../useShiftFormats.js';
-import { getTimeOfDay, GridChip } from './GridChip.js';
+import { GridChip } from './GridChip.js';
 
 const MAX_CHIP_COUNT = 2;
 
@@ -11,7 +10,7 @@ const shortenTime = time => time.replace(':00', '');
 
 const getTone = ({ shift, startTime, isSick, isElsewhere }) => {
   if (isSick) return 'sick';
-  if (isElsewhere) return 'neutral';
+  if (isElsewhere) return 'elsewhere';
   return shift.assigneeId ? getTimeOfDay(startTime) : 'open';
 };
 
@@ -23,17 +22,14 @@ const getCaption = ({ shift, isSick, isElsewhere }, { t, formats }) => {
 
 const listChipLines = (entry, grid) => {
   const { t, isWide } = grid;
-  const { shift, startTime, endTime, isCarriedOver, isSick } = entry;
+  const { startTime, endTime, isCarriedOver, isSick } = entry;
   if (isCarriedOver)
     return [isWide ? t('scheduling.until', { time: endTime }) : `–${shortenTime(endTime)}`];
   if (!isWide)
     return [shortenTime(startTime), isSick ? t('scheduling.sick') : shortenTime(endTime)];
 
   const caption = [getCaption(entry, grid), isOvernight(entry) && '+1'].filter(Boolean).join(' ');
-  return [
-    `${startTime}–${endTime}`,
-    joinDetails(caption, shift.draft && t('scheduling.draft')),
-  ].filter(Boolean);
+  return [`${startTime}–${endTime}`, caption].filter(Boolean);
 };
 
 const getLabel = (row, { date, entries, timeOffStatus }, grid) => {
@@ -64,24 +60,24 @@ export const GridCell = ({ row, cell, grid }) => {
 
   const chips = (
     <>
+      {timeOffStatus && (
+        <GridChip
+          tone="neutral"
+          lines={[t(`scheduling.${isWide ? 'timeOffCell' : 'timeOffShort'}.${timeOffStatus}`)]}
+          isTentative={timeOffStatus === 'pending'}
+          isSlim={entries.length > 0}
+        />
+      )}
       {shownEntries.map(entry => (
         <GridChip
           key={entry.shift.id}
           lines={listChipLines(entry, grid)}
           tone={getTone(entry)}
-          isDashed={entry.shift.draft || !row.user}
+          isTentative={entry.shift.draft}
           isSlim={entry.isCarriedOver}
         />
       ))}
       {hiddenCount > 0 && <GridChip isSlim tone="neutral" lines={[`+${hiddenCount}`]} />}
-      {timeOffStatus && (
-        <GridChip
-          tone="neutral"
-          lines={[t(`scheduling.${isWide ? 'timeOffCell' : 'timeOffShort'}.${timeOffStatus}`)]}
-          isDashed={timeOffStatus === 'pending'}
-          isSlim={entries.length > 0}
-        />
-      )}
     </>
   );
 
@@ -101,7 +97,7 @@ const styles = StyleSheet.create({
   cell: {
     flex: 1,
     minWidth: 0,
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
     gap: 2,
     paddingHorizontal: 2,
     paddingVertical: 5,

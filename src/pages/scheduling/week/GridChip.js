@@ -12,27 +12,32 @@ const CHIP_COLORS = {
   night: { background: 'night', text: 'inverseText' },
   open: { background: 'card', text: 'accent' },
   sick: { background: 'dangerTint', text: 'danger' },
+  elsewhere: { background: 'card', text: 'softText' },
   neutral: { background: 'band', text: 'softText' },
 };
 
-export const getTimeOfDay = startTime => {
-  if (startTime < '04:00' || startTime >= '18:00') return 'night';
-  return startTime < '12:00' ? 'early' : 'late';
-};
-
-/** `tone` is a key of CHIP_COLORS. A dashed border marks what is not settled. */
-export const GridChip = ({ lines, tone, isDashed = false, isSlim = false, style }) => {
+/** `tone` is a key of CHIP_COLORS. `isTentative` marks a draft or pending time off. */
+export const GridChip = ({ lines, tone, isTentative = false, isSlim = false, style }) => {
   const { background, text } = CHIP_COLORS[tone];
   const colors = { backgroundColor: COLORS[background], borderColor: COLORS[text] };
   return (
-    <View style={[styles.chip, colors, isDashed && styles.dashed, isSlim && styles.slim, style]}>
+    <View
+      style={[
+        styles.chip,
+        colors,
+        tone === 'elsewhere' && styles.outlined,
+        (isTentative || tone === 'open') && styles.dashed,
+        isSlim && styles.slim,
+        style,
+      ]}
+    >
       <Text
         variant="label"
         align="center"
         color={text}
         numberOfLines={lines.length}
         maxFontSizeMultiplier={GRID_FONT_SCALE}
-        style={styles.text}
+        style={[styles.text, isTentative && styles.tentativeText]}
       >
         {lines.join('\n')}
       </Text>
@@ -42,7 +47,9 @@ export const GridChip = ({ lines, tone, isDashed = false, isSlim = false, style 
 
 const styles = StyleSheet.create({
   chip: { justifyContent: 'center', minHeight: 46, borderRadius: 4 },
+  outlined: { borderWidth: 1, borderColor: COLORS.line },
   dashed: { borderWidth: 1, borderStyle: 'dashed' },
   slim: { minHeight: 18 },
   text: { fontSize: 12.5, lineHeight: 16 },
+  tentativeText: { fontStyle: 'italic', fontWeight: '400' },
 });

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp.js';
 import countBy from 'lodash/countBy.js';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -9,11 +9,13 @@ import { COLORS, SPACING, TOUCH_TARGET } from '../../../globalStyles/index.js';
 import { usePermission } from '../../../hooks/index.js';
 import { selectToday } from '../../../selectors/index.js';
 import { selectWeekDates, selectWeekRows } from '../../../selectors/scheduling/index.js';
-import { Card, EmptyState, Text } from '../../../widgets/index.js';
-import { useShiftFormats } from '../useShiftFormats.js';
+import { filterBySearch } from '../../../utilities/index.js';
+import { Card, EmptyState, IconAction, Row, SearchField, Text } from '../../../widgets/index.js';
+import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
 import { CoverRow } from './CoverRow.js';
 import { GridRow } from './GridRow.js';
 
+const MAX_ROWS_WITHOUT_SEARCH = 10;
 const WIDE_NAME_WIDTH = 224;
 const COMPACT_NAME_WIDTH = { min: 52, preferred: 66, max: 120 };
 
@@ -25,13 +27,14 @@ const getCompactLayout = windowWidth => {
   return { nameWidth, marginHorizontal: margin - SPACING.md };
 };
 
-const HeaderRow = ({ dates, grid: { formats, isWide, nameWidth } }) => {
+const HeaderRow = ({ dates, grid: { formats, isWide, nameWidth }, children }) => {
   const today = useSelector(selectToday);
   const formatCompactDate = date =>
     `${formats.formatDate(date, 'weekday')[0].toUpperCase()}\n${formats.formatDate(date, 'day')}`;
 
   return (
-    <View style={[styles.header, { paddingLeft: nameWidth }]}>
+    <View style={styles.header}>
+      <Row style={{ width: nameWidth }}>{children}</Row>
       {dates.map(date => (
         <Text
           key={date}
@@ -55,6 +58,7 @@ export const WeekGrid = ({ departmentId, weekStart, isWide, onCellPress }) => {
   const { width } = useWindowDimensions();
   const dates = useSelector(state => selectWeekDates(state, departmentId, weekStart));
   const rows = useSelector(state => selectWeekRows(state, departmentId, weekStart));
+  const [searchText, setSearchText] = useState(null);
 
   const { nameWidth, marginHorizontal } = isWide
     ? { nameWidth: WIDE_NAME_WIDTH }
@@ -65,12 +69,27 @@ export const WeekGrid = ({ departmentId, weekStart, isWide, onCellPress }) => {
     [t, formats, isWide, nameWidth, canManage, onCellPress]
   );
   const firstNameCounts = countBy(rows, row => formats.getFirstName(row.id));
+  const isSearching = searchText !== null;
+  const [openRow, ...userRows] = rows;
+  const matches = filterBySearch(userRows, searchText ?? '', ({ user }) =>
+    joinDetails(user.name, t(`roles.${user.role}`))
+  );
 
   return (
     <Card padded={false} style={[styles.card, { marginHorizontal }]}>
-      <HeaderRow dates={dates} grid={grid} />
+      {isSearching && <SearchField autoFocus value={searchText} onChange={setSearchText} />}
+      <HeaderRow dates={dates} grid={grid}>
+        {(isSearching || rows.length > MAX_ROWS_WITHOUT_SEARCH) && (
+          <IconAction
+            icon={isSearching ? 'search-x' : 'search'}
+            size={18}
+            label={t(isSearching ? 'scheduling.showEveryone' : 'scheduling.findPerson')}
+            onPress={() => setSearchText(isSearching ? null : '')}
+          />
+        )}
+      </HeaderRow>
       <FlatList
-        data={rows}
+        data={[openRow, ...matches]}
         renderItem={({ item, index }) => (
           <GridRow
             row={item}
@@ -81,8 +100,9 @@ export const WeekGrid = ({ departmentId, weekStart, isWide, onCellPress }) => {
         )}
         initialNumToRender={10}
         windowSize={3}
+        keyboardShouldPersistTaps="handled"
       />
-      {rows.length === 1 && (
+      {userRows.length === 0 && (
         <EmptyState
           icon="users"
           title={t('scheduling.noStaff')}
