@@ -19,15 +19,13 @@ export const BLOCKING_FLAGS = ['missed_clock_out', 'over_16_hours'];
 
 export const hasBlockingFlag = ({ flags }) => flags.some(flag => BLOCKING_FLAGS.includes(flag));
 
-export const exceedsOpenLimit = (start, end) => getElapsedMinutes(start, end) > MAX_OPEN_MINUTES;
-
 export const isOpenEntry = entry => entry?.clockOut === null;
 
 /** An entry with no length: a manager cancelled it, or its clock-out time is unknown. */
 export const isEmptyEntry = entry => entry.clockIn === entry.clockOut;
 
 export const isOverdueEntry = (entry, now) =>
-  isOpenEntry(entry) && exceedsOpenLimit(entry.clockIn, now);
+  isOpenEntry(entry) && getElapsedMinutes(entry.clockIn, now) > MAX_OPEN_MINUTES;
 
 /** The stored flags, and the one that an open entry gains as time passes. */
 export const listEntryFlags = (entry, now) =>

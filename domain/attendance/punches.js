@@ -4,8 +4,11 @@ import partition from 'lodash/partition.js';
 import reject from 'lodash/reject.js';
 import union from 'lodash/union.js';
 
-import { isFutureTime } from '../index.js';
-import { exceedsOpenLimit, isEmptyEntry, isOpenEntry, isOverdueEntry } from './entries.js';
+import { getElapsedMinutes, isFutureTime } from '../index.js';
+import { isEmptyEntry, isOpenEntry, isOverdueEntry } from './entries.js';
+
+// A delayed clock-in this close before a stored one is a duplicate, not a separate shift.
+const SAME_SHIFT_MINUTES = 8 * 60;
 
 // A punch from an offline phone can arrive after later ones, so it applies at its own time.
 const findAdjacentEntries = (entries, at) => {
@@ -13,7 +16,7 @@ const findAdjacentEntries = (entries, at) => {
   const next = minBy(later, 'clockIn');
   return {
     previous: maxBy(earlier, 'clockIn'),
-    next: next && !exceedsOpenLimit(at, next.clockIn) ? next : undefined,
+    next: next && getElapsedMinutes(at, next.clockIn) < SAME_SHIFT_MINUTES ? next : undefined,
   };
 };
 

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 
-import { addMinutes, ApiError, getLocalDate } from '../index.js';
+import { addMinutes, ApiError, getLocalDate, hasPermission } from '../index.js';
 import { hasBlockingFlag, isOpenEntry } from './entries.js';
 
 export const LOCKED_STATUSES = ['submitted', 'approved'];
@@ -15,6 +15,14 @@ export const allowsTimesheetAction = ({ status }, action) =>
   TRANSITIONS[action].from.includes(status);
 
 export const getStatusAfterAction = action => TRANSITIONS[action].to;
+
+const isActiveReviewer = user =>
+  hasPermission(user, 'timesheets.review') && user.active && !user.invitePending;
+
+/** Nobody approves their own timesheet while `users` has another active reviewer. */
+export const canApproveTimesheet = (user, { userId }, users) =>
+  isActiveReviewer(user) &&
+  (userId !== user.id || !users.some(other => other.id !== userId && isActiveReviewer(other)));
 
 /** An entry belongs to the timesheet whose instants contain its clock-in. */
 export const isInTimesheet = ({ userId, start, end }, entry) =>

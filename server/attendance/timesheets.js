@@ -1,5 +1,6 @@
 import {
   assertTimesheetAction,
+  canApproveTimesheet,
   getPayPeriod,
   getStatusAfterAction,
   LOCKED_STATUSES,
@@ -56,13 +57,11 @@ const assertSubmitter = async (context, userId) => {
 };
 
 const assertApprover = async (context, userId) => {
-  if (userId !== context.user.id) return;
-  const otherReviewer = await queryTable(context, 'users')
-    .where({ active: true, invitePending: false })
-    .whereIn('role', PERMISSIONS[REVIEW_PERMISSION])
-    .whereNot({ id: userId })
-    .first();
-  if (otherReviewer) {
+  const reviewers = await queryTable(context, 'users').whereIn(
+    'role',
+    PERMISSIONS[REVIEW_PERMISSION]
+  );
+  if (!canApproveTimesheet(context.user, { userId }, reviewers)) {
     throw new ApiError(403, 'own_timesheet', "Another manager must approve the caller's timesheet");
   }
 };

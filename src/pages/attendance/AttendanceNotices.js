@@ -8,7 +8,7 @@ import {
   selectFlaggedEntries,
   selectOwnTimesheets,
   selectPunchesToReview,
-  selectSubmittedTimesheets,
+  selectTimesheetsToApprove,
 } from '../../selectors/attendance/index.js';
 import { Banner } from '../../widgets/index.js';
 
@@ -18,7 +18,7 @@ export const AttendanceNotices = () => {
   const navigation = useNavigation();
   const canReview = usePermission('timesheets.review');
   const ownTimesheets = useSelector(selectOwnTimesheets);
-  const submittedCount = useSelector(state => selectSubmittedTimesheets(state).length);
+  const submittedCount = useSelector(state => selectTimesheetsToApprove(state).length);
   const flaggedCount = useSelector(
     state => selectFlaggedEntries(state).length + selectPunchesToReview(state).length
   );

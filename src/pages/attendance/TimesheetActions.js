@@ -12,6 +12,7 @@ import { ApiError } from '../../../domain/index.js';
 import { runRecordAction } from '../../actions/index.js';
 import { useFormats, usePermission, useRecord } from '../../hooks/index.js';
 import { SCREENS } from '../../routes.js';
+import { selectTimesheetsToApprove } from '../../selectors/attendance/index.js';
 import { selectCurrentUser, selectNow } from '../../selectors/index.js';
 import { Button, Form, Row, Sheet, useDialog } from '../../widgets/index.js';
 
@@ -23,6 +24,7 @@ export const TimesheetActions = ({ timesheet, entries }) => {
   const { confirm } = useDialog();
   const { formatDate } = useFormats();
   const canReview = usePermission('timesheets.review');
+  const canApprove = useSelector(selectTimesheetsToApprove).includes(timesheet);
   const now = useSelector(selectNow);
   const { id, userId, end, periodEnd } = timesheet;
   const isOwn = useSelector(selectCurrentUser)?.id === userId;
@@ -64,7 +66,7 @@ export const TimesheetActions = ({ timesheet, entries }) => {
       onPress: () => setIsReturnSheetOpen(true),
     },
     {
-      isVisible: canReview && allowsTimesheetAction(timesheet, 'approve'),
+      isVisible: canApprove,
       variant: 'filled',
       label: t('timesheets.approve'),
       onPress: () => runAction('approve'),

@@ -9,7 +9,7 @@ import { useFormats, usePermission, useRecordQuery } from '../../hooks/index.js'
 import { SCREENS } from '../../routes.js';
 import {
   selectOwnTimesheets,
-  selectSubmittedTimesheets,
+  selectTimesheetsToApprove,
   selectTimesheets,
 } from '../../selectors/attendance/index.js';
 import { selectFacility, selectToday } from '../../selectors/index.js';
@@ -56,7 +56,7 @@ const TeamTimesheets = ({ period }) => {
 
 const SubmittedTimesheets = () => {
   const { t } = useTranslation();
-  const timesheets = useSelector(selectSubmittedTimesheets);
+  const timesheets = useSelector(selectTimesheetsToApprove);
   return (
     <ResourceLoadState resource="timesheets">
       <TimesheetTable timesheets={timesheets} emptyMessage={t('timesheets.submittedEmptyHint')} />

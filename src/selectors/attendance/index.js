@@ -3,8 +3,19 @@ import compact from 'lodash/compact.js';
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 
-import { findLatestEntry, isOpenEntry, resolvePunch } from '../../../domain/attendance/index.js';
-import { selectCurrentUser, selectNow, selectQueuedWork, selectRecords } from '../index.js';
+import {
+  canApproveTimesheet,
+  findLatestEntry,
+  isOpenEntry,
+  resolvePunch,
+} from '../../../domain/attendance/index.js';
+import {
+  selectCurrentUser,
+  selectNow,
+  selectQueuedWork,
+  selectRecords,
+  selectUsers,
+} from '../index.js';
 
 const applyQueuedPunch = (entries, { body, userId, status }) => {
   // After a lost response, the entry that this clock-in opened can already be here.
@@ -63,6 +74,10 @@ export const selectOwnTimesheets = createSelector(
   (timesheets, user) => timesheets.filter(timesheet => timesheet.userId === user?.id)
 );
 
-export const selectSubmittedTimesheets = createSelector([selectTimesheets], timesheets =>
-  timesheets.filter(({ status }) => status === 'submitted')
+export const selectTimesheetsToApprove = createSelector(
+  [selectTimesheets, selectCurrentUser, selectUsers],
+  (timesheets, user, users) =>
+    timesheets.filter(
+      timesheet => timesheet.status === 'submitted' && canApproveTimesheet(user, timesheet, users)
+    )
 );

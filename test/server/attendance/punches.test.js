@@ -126,10 +126,10 @@ test('forgotClockOut closes an entry that is under 16 hours old', async () => {
 test('a day from an offline phone is stored although a later entry is open', async () => {
   const carer = await addUser('care_staff');
   await clockIn(carer, '11-20 07:00');
-  await recordEntry(carer, '11-19 07:00', '11-19 15:00');
+  await recordEntry(carer, '11-19 15:30', '11-19 22:00');
   assert.deepEqual(
     (await listEntries(carer)).map(entry => entry.clockOut),
-    [parseWallTime('11-19 15:00'), null]
+    [parseWallTime('11-19 22:00'), null]
   );
 });
 
