@@ -27,6 +27,9 @@ export const isRequestExpired = (request, now, timezone) => {
   return shifts.some(shift => getDeadline(request, shift) <= now);
 };
 
+export const isCancellableTimeOff = ({ type, status, to }, today) =>
+  type === 'time_off' && status === 'approved' && to >= today;
+
 /** Throws unless `shift` is published, belongs to `assigneeId` (null for open) and is not past. */
 export const assertShiftRequestable = (request, shift, assigneeId, now) => {
   if (shift.draft) throw new ApiError(409, 'shift_is_draft', `Shift ${shift.id} is a draft`);

@@ -87,5 +87,6 @@ export const requestQuerySchema = defineListQuery({
   status: defineEnum(['pending', 'approved', 'denied', 'withdrawn']),
   shiftId: ID,
   decidedFrom: INSTANT,
+  timeOffFrom: DATE,
 });
 export const dismissalSchema = defineObject({ ids: defineSet(ID, 1000, 1) });

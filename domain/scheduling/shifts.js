@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import pick from 'lodash/pick.js';
 
 import {
@@ -22,6 +23,9 @@ export const getShiftMinutes = shift => getElapsedMinutes(shift.start, shift.end
 /** Ends are exclusive, so ranges that only touch do not overlap. */
 export const isOverlapping = (first, second) =>
   first.start < second.end && second.start < first.end;
+
+/** Caches a function of a shift's times. Thousands of shifts share a few dozen pairs of them. */
+export const memoizeByTimes = getValue => memoize(getValue, ({ start, end }) => start + end);
 
 export const getWallTimes = (shift, timezone) => ({
   date: getLocalDate(shift.start, timezone),

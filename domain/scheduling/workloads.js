@@ -1,7 +1,6 @@
 // The numeric forms of shifts and people that checkAssignment reads. Time zone work happens once,
 // here, so that a check is only comparisons.
 import groupBy from 'lodash/groupBy.js';
-import memoize from 'lodash/memoize.js';
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
 
 import {
@@ -12,7 +11,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '../index.js';
-import { getShiftDates } from './shifts.js';
+import { getShiftDates, memoizeByTimes } from './shifts.js';
 
 /** How many days before and after a shift can affect its check. */
 export const getCheckMarginDays = facility => Math.max(7, facility.maxConsecutiveDays + 1);
@@ -73,11 +72,7 @@ export const createWorkloads = ({ facility, users, shifts, timeOff, sickReports 
   const assignedShifts = shifts.filter(shift => shift.status === 'assigned');
   const shiftsByUser = groupBy(assignedShifts, 'assigneeId');
   const absencesByUser = groupBy(listAbsences({ timeOff, sickReports }, facility), 'userId');
-  // A facility's thousands of shifts share a few dozen pairs of times.
-  const getSlotWithSameTimes = memoize(
-    shift => toSlot(shift, facility),
-    ({ start, end }) => start + end
-  );
+  const getSlotWithSameTimes = memoizeByTimes(shift => toSlot(shift, facility));
   const createSlot = shift => {
     const { id, role, departmentId } = shift;
     return { ...getSlotWithSameTimes(shift), id, role, departmentId };

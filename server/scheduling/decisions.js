@@ -1,13 +1,15 @@
-// The actions on a pending request.
+// The actions on a request.
 import compact from 'lodash/compact.js';
 
-import { ApiError, getInstantRange } from '../../domain/index.js';
+import { addDays, ApiError, getInstantRange, getLocalDate } from '../../domain/index.js';
 import {
   canApproveRequest,
+  isCancellableTimeOff,
   isRequestExpired,
   listApprovalChanges,
 } from '../../domain/scheduling/index.js';
 import { queryTable, updateRecord } from '../database/index.js';
+import { publishChange } from '../live/index.js';
 import {
   closeRequests,
   finishRequests,
@@ -94,3 +96,20 @@ const setAcceptedAt = async (context, id, acceptedAt) => {
 export const acceptRequest = (context, id) => setAcceptedAt(context, id, context.now);
 
 export const retractAcceptance = (context, id) => setAcceptedAt(context, id, null);
+
+/** Frees the days of approved time off from today on. The shifts that it opened stay as they are. */
+export const cancelTimeOff = async (context, id, { note }) => {
+  await lockRota(context);
+  const request = await getVisibleRequest(context, id);
+  const today = getLocalDate(context.now, context.facility.timezone);
+  if (!isCancellableTimeOff(request, today)) {
+    const message = `Request ${id} is not approved time off that ends on or after ${today}`;
+    throw new ApiError(409, 'request_closed', message);
+  }
+  const outcome =
+    request.from < today
+      ? { to: addDays(today, -1) }
+      : { status: 'withdrawn', decidedBy: context.user.id };
+  await publishChange(context, 'time-off', [id]);
+  return finishRequest(context, request, outcome, note ?? request.decisionNote);
+};

@@ -8,7 +8,6 @@ import { shiftRoutes } from './shiftRoutes.js';
 export {
   getSpan,
   listOnShiftUserIds,
-  listSickShiftIds,
   loadWorkloads,
   lockRota,
   queryOverlappingShifts,

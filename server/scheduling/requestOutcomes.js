@@ -48,10 +48,10 @@ export const publishRequestChanges = async (context, requests) => {
   }
 };
 
-/** Ends pending requests with `outcome`, and notifies each party other than the caller. */
+/** Gives `outcome` to requests read under lockRota, and notifies each party other than the caller. */
 export const finishRequests = async (context, requests, outcome) => {
   if (requests.length === 0) return [];
-  const finished = await queryPendingRequests(context)
+  const finished = await queryTable(context, 'shiftRequests')
     .whereIn('id', listIds(requests))
     .update({ ...outcome, decidedAt: context.now }, '*');
   const notices = finished.flatMap(request =>

@@ -20,6 +20,7 @@ export const getVisibleRequest = async (context, id) => {
 export const listRequests = (context, query) => {
   const requests = queryVisibleRequests(context).where(pick(query, 'status', 'shiftId'));
   if (query.decidedFrom) requests.where('decidedAt', '>=', query.decidedFrom);
+  if (query.timeOffFrom) requests.where({ type: 'time_off' }).where('to', '>=', query.timeOffFrom);
   return listPage(requests, query, { orderBy: ['createdAt', 'id'] });
 };
 

@@ -10,6 +10,7 @@ import { listSwapOptions } from './candidates.js';
 import {
   acceptRequest,
   approveRequest,
+  cancelTimeOff,
   declineRequest,
   denyRequest,
   retractAcceptance,
@@ -74,6 +75,7 @@ export const requestRoutes = [
   },
   defineAction('deny', 'requests.decide', denyRequest, 'Deny a request'),
   defineAction('withdraw', 'requests.create', withdrawRequest, "Withdraw the caller's request"),
+  defineAction('cancel', 'requests.create', cancelTimeOff, 'Cancel approved time off'),
   defineAction('accept', 'requests.create', acceptRequest, 'Accept a swap'),
   defineAction('decline', 'requests.create', declineRequest, 'Decline a swap, which closes it'),
   defineAction('retract-acceptance', 'requests.create', retractAcceptance, 'Undo an acceptance'),

@@ -21,6 +21,7 @@ export const schedulingResources = [
     name: 'shift-requests',
     getWorkingSet: ({ facility, today }) => [
       { status: 'pending' },
+      { status: 'approved', timeOffFrom: today },
       { decidedFrom: toInstant(getOfflineRange(today, facility).from) },
     ],
   },

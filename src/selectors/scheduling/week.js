@@ -11,6 +11,7 @@ import {
   getWeeklyLimitMinutes,
   isOverlapping,
   listShortfalls,
+  memoizeByTimes,
   planMissingShifts,
 } from '../../../domain/scheduling/index.js';
 import { selectUsers } from '../accounts.js';
@@ -40,9 +41,10 @@ const selectNearbyShifts = createSelector(
 // the first day, but its hours are not counted again.
 const selectWeekEntries = createSelector(
   [selectNearbyShifts, selectSickShiftIds, selectDepartmentId, selectWeekDates, selectTimezone],
-  (shifts, sickShiftIds, departmentId, dates, timezone) =>
-    sortBy(shifts, 'start', 'id')
-      .map(shift => ({ shift, ...getWallTimes(shift, timezone) }))
+  (shifts, sickShiftIds, departmentId, dates, timezone) => {
+    const getTimes = memoizeByTimes(shift => getWallTimes(shift, timezone));
+    return sortBy(shifts, 'start', 'id')
+      .map(shift => ({ shift, ...getTimes(shift) }))
       .filter(({ date }) => date <= dates.at(-1))
       .map(entry => ({
         ...entry,
@@ -50,7 +52,8 @@ const selectWeekEntries = createSelector(
         isCarriedOver: entry.date < dates[0],
         isElsewhere: entry.shift.departmentId !== departmentId,
         isSick: sickShiftIds.includes(entry.shift.id),
-      }))
+      }));
+  }
 );
 
 const listCells = (dates, entries, timeOff = []) =>
@@ -58,7 +61,7 @@ const listCells = (dates, entries, timeOff = []) =>
     date,
     dayIndex,
     entries: entries.filter(entry => entry.dayIndex === dayIndex),
-    timeOffStatus: timeOff.find(({ from, to }) => from <= date && date <= to)?.status,
+    timeOff: timeOff.find(({ from, to }) => from <= date && date <= to),
   }));
 
 /** The open-shifts row, which has no `user`, then each member and anyone else who works there. */

@@ -58,7 +58,7 @@ test('two shifts are traded with consent', async ({ server, openPhone }) => {
   expect((await listShifts('2027-10-04')).map(shift => shift.assigneeId)).toEqual([ben.id, ana.id]);
 });
 
-test('a manager sees what time off opens before approving it', async ({ server, openPhone }) => {
+test('time off is reviewed, approved and later cancelled', async ({ server, openPhone }) => {
   const { manager, ana, addShift, setMinimum } = await createRota(server, MONDAY_MORNING);
   await addShift(ana, '2027-10-07');
   await setMinimum('Early', 1);
@@ -82,7 +82,11 @@ test('a manager sees what time off opens before approving it', async ({ server, 
   await anaPhone.expectText('Thu 7 Oct · 07:00 – 15:00');
   await checkScreen(anaPhone, 'scheduling-open');
   await managerPhone.tap('Week', 'tab');
-  await expect(managerPhone.getByRole('button', 'Ana Silva, Thu 7 Oct, Time off')).toBeVisible();
+  await managerPhone.tap('Ana Silva, Thu 7 Oct, Time off');
+  await managerPhone.tap('Cancel time off');
+  await managerPhone.expectText('Cancel this time off?');
+  await managerPhone.tap('Cancel time off');
+  await managerPhone.expectText('Withdrawn');
 });
 
 test("a sick call is covered in 2 taps from the manager's notice", async ({

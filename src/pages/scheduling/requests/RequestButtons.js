@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { canApproveRequest } from '../../../../domain/scheduling/index.js';
+import { canApproveRequest, isCancellableTimeOff } from '../../../../domain/scheduling/index.js';
 import { runRecordAction } from '../../../actions/index.js';
 import { useToast } from '../../../hooks/index.js';
 import { SCREENS } from '../../../routes.js';
-import { selectCurrentUser, selectUsers } from '../../../selectors/index.js';
-import { Button, Row, Text } from '../../../widgets/index.js';
+import { selectCurrentUser, selectToday, selectUsers } from '../../../selectors/index.js';
+import { Button, Row, Text, useDialog } from '../../../widgets/index.js';
 import { NoteField } from './NoteField.js';
 
 const ActionButton = ({ request, action, note, isFilled = false }) => {
@@ -88,4 +88,25 @@ export const DecisionButtons = ({ request, isOnlyCard }) => {
       </Row>
     </>
   );
+};
+
+export const CancelTimeOffButton = ({ request }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { confirm } = useDialog();
+  const today = useSelector(selectToday);
+  if (!isCancellableTimeOff(request, today)) return null;
+
+  const cancelTimeOff = async () => {
+    const isConfirmed = await confirm({
+      title: t('scheduling.cancelTimeOffQuestion'),
+      message: t('scheduling.cancelTimeOffHint'),
+      confirmLabel: t('scheduling.cancelTimeOff'),
+      cancelLabel: t('scheduling.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await dispatch(runRecordAction('shift-requests', request.id, 'cancel'));
+  };
+
+  return <Button color="danger" label={t('scheduling.cancelTimeOff')} onPress={cancelTimeOff} />;
 };

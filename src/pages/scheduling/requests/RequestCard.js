@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../../hooks/index.js';
 import { Card, Column, Icon, Row, Tag, Text } from '../../../widgets/index.js';
 import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
-import { DecisionButtons, PartyButtons } from './RequestButtons.js';
+import { CancelTimeOffButton, DecisionButtons, PartyButtons } from './RequestButtons.js';
 import { RequestReview } from './RequestReview.js';
 import { useRequestTexts } from './useRequestTexts.js';
 
@@ -72,6 +72,7 @@ export const RequestCard = ({ request, isOnlyCard = false }) => {
       ) : (
         <Outcome request={request} />
       )}
+      <CancelTimeOffButton request={request} />
     </Card>
   );
 };

@@ -36,7 +36,7 @@ export const ManagerButtons = ({ shift, isSick }) => {
       title: t('scheduling.cancelQuestion'),
       message: t('scheduling.cancelHint'),
       confirmLabel: t('scheduling.cancelShift'),
-      cancelLabel: t('scheduling.keepShift'),
+      cancelLabel: t('scheduling.keep'),
       isDestructive: true,
     });
     if (isConfirmed) await dispatch(editShift(shift, { status: 'cancelled' }));

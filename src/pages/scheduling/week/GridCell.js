@@ -32,7 +32,7 @@ const listChipLines = (entry, grid) => {
   return [`${startTime}–${endTime}`, caption].filter(Boolean);
 };
 
-const getLabel = (row, { date, entries, timeOffStatus }, grid) => {
+const getLabel = (row, { date, entries, timeOff }, grid) => {
   const { t, formats } = grid;
   const contents = entries.flatMap(entry => [
     entry.isCarriedOver
@@ -44,7 +44,7 @@ const getLabel = (row, { date, entries, timeOffStatus }, grid) => {
   return [
     row.user?.name ?? t('scheduling.view.open'),
     formats.formatDate(date),
-    timeOffStatus && t(`scheduling.timeOffCell.${timeOffStatus}`),
+    timeOff && t(`scheduling.timeOffCell.${timeOff.status}`),
     ...contents,
   ]
     .filter(Boolean)
@@ -53,18 +53,18 @@ const getLabel = (row, { date, entries, timeOffStatus }, grid) => {
 
 export const GridCell = ({ row, cell, grid }) => {
   const { t, isWide, canManage, onCellPress } = grid;
-  const { entries, timeOffStatus } = cell;
+  const { entries, timeOff } = cell;
   const shownEntries = entries.length > MAX_CHIP_COUNT ? entries.slice(0, 1) : entries;
   const hiddenCount = entries.length - shownEntries.length;
   const style = [styles.cell, isWide && styles.wideCell];
 
   const chips = (
     <>
-      {timeOffStatus && (
+      {timeOff && (
         <GridChip
           tone="neutral"
-          lines={[t(`scheduling.${isWide ? 'timeOffCell' : 'timeOffShort'}.${timeOffStatus}`)]}
-          isTentative={timeOffStatus === 'pending'}
+          lines={[t(`scheduling.${isWide ? 'timeOffCell' : 'timeOffShort'}.${timeOff.status}`)]}
+          isTentative={timeOff.status === 'pending'}
           isSlim={entries.length > 0}
         />
       )}

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp.js';
 import countBy from 'lodash/countBy.js';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -50,8 +50,7 @@ const HeaderRow = ({ dates, grid: { formats, isWide, nameWidth }, children }) =>
   );
 };
 
-/** People down and days across. Only the rows in view are rendered. */
-export const WeekGrid = ({ departmentId, weekStart, isWide, onCellPress }) => {
+const PlainWeekGrid = ({ departmentId, weekStart, isWide, onCellPress }) => {
   const { t } = useTranslation();
   const formats = useShiftFormats();
   const canManage = usePermission('shifts.manage');
@@ -113,6 +112,9 @@ export const WeekGrid = ({ departmentId, weekStart, isWide, onCellPress }) => {
     </Card>
   );
 };
+
+/** People down and days across. Only the rows in view are rendered. */
+export const WeekGrid = memo(PlainWeekGrid);
 
 const styles = StyleSheet.create({
   card: { flexShrink: 1 },

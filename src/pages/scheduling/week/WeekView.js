@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { addDays } from '../../../../domain/index.js';
@@ -33,15 +33,19 @@ const useWeekQuery = (departmentId, weekStart) => {
 export const WeekView = ({ departmentId, weekStart, isWide }) => {
   const navigation = useNavigation();
   const canManage = usePermission('shifts.manage');
-  const query = useWeekQuery(departmentId, weekStart);
+  // The pager responds to a tap before the next week's rows have rendered.
+  const gridWeekStart = useDeferredValue(weekStart);
+  const query = useWeekQuery(departmentId, gridWeekStart);
   const [openCell, setOpenCell] = useState(null);
 
   const handleCellPress = useCallback(
-    (row, { date, entries }) => {
+    (row, { date, entries, timeOff }) => {
       const isSingleShift = entries.length === 1;
       const expectsAnother = canManage && (!row.user || entries[0]?.isCarriedOver);
       if (isSingleShift && !expectsAnother) {
         navigation.navigate(SCREENS.SHIFT, { shiftId: entries[0].shift.id });
+      } else if (timeOff?.status === 'approved' && entries.length === 0) {
+        navigation.navigate(SCREENS.SHIFT_REQUEST, { requestId: timeOff.id });
       } else {
         setOpenCell({ user: row.user, date, shifts: entries.map(({ shift }) => shift) });
       }
@@ -54,7 +58,7 @@ export const WeekView = ({ departmentId, weekStart, isWide }) => {
       <LoadState {...query}>
         <WeekGrid
           departmentId={departmentId}
-          weekStart={weekStart}
+          weekStart={gridWeekStart}
           isWide={isWide}
           onCellPress={handleCellPress}
         />
