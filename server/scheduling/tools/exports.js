@@ -8,12 +8,8 @@ import {
 } from '../../../domain/scheduling/tools/index.js';
 import { getRecord, queryTable } from '../../database/index.js';
 import { queryShiftsStarting } from '../index.js';
+import { formatCsv } from './csv.js';
 import { TEXTS } from './texts.js';
-
-// Excel reads a CSV file as UTF-8 only when it starts with this.
-const BYTE_ORDER_MARK = '\uFEFF';
-// Also after a separator, because a spreadsheet set to another delimiter splits quoted text there.
-const FORMULA_START_PATTERN = /(?<=^|[,;\t\r\n])(?=[\s"]*[=+\-@])/g;
 
 const loadRota = async (context, { includeDrafts = false, ...range }) => {
   assertDateSpan(range, MAX_RANGE_DAYS);
@@ -48,9 +44,7 @@ export const exportRotaCsv = async (context, query) => {
     department.name,
     shift.draft ? texts.draft : texts.published,
   ]);
-  const escapedRows = rows.map(row => row.map(text => text.replace(FORMULA_START_PATTERN, "'")));
-  const { default: Papa } = await import('papaparse');
-  return `${BYTE_ORDER_MARK}${Papa.unparse([texts.csvHeadings, ...escapedRows])}\r\n`;
+  return formatCsv([texts.csvHeadings, ...rows]);
 };
 
 export const exportRotaPdf = async (context, query) => {

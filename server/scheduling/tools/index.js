@@ -1,6 +1,8 @@
 import { revokeCalendarFeed } from './calendarFeeds.js';
 import { rotaToolRoutes } from './routes.js';
 
+export { formatCsv } from './csv.js';
+
 export const createRotaToolsArea = () => ({
   routes: rotaToolRoutes,
   hooks: {

@@ -4,22 +4,15 @@ import groupBy from 'lodash/groupBy.js';
 import times from 'lodash/times.js';
 
 import { ROLES } from '../../../domain/index.js';
-import { isOvernight } from '../../../domain/scheduling/index.js';
-import { isNightShift } from '../../../domain/scheduling/tools/index.js';
+import { getTimeOfDay, isOvernight } from '../../../domain/scheduling/index.js';
 
 // Keeps every row shorter than a page.
 const MAX_BLOCKS_PER_CELL = 6;
 
-const getTone = shift => {
-  if (!shift.assigneeId) return 'open';
-  if (isNightShift(shift)) return 'night';
-  return shift.startTime < '12:00' ? 'early' : 'late';
-};
-
 const toBlock = (shift, details, texts) => ({
   title: `${shift.startTime}–${shift.endTime}${isOvernight(shift) ? ' +1' : ''}`,
   detail: compact([shift.draft && texts.draft, ...details]).join(' · '),
-  tone: getTone(shift),
+  tone: shift.assigneeId ? getTimeOfDay(shift.startTime) : 'open',
 });
 
 const splitRow = ({ cells, ...heading }) => {

@@ -16,7 +16,7 @@ import {
   SegmentedControl,
   Table,
 } from '../../../widgets/index.js';
-import { useShiftColumn } from './columns.js';
+import { useShiftColumn } from './useShiftColumn.js';
 
 const PeopleTable = ({ assignments }) => {
   const { t } = useTranslation();

@@ -5,21 +5,34 @@ import { useDispatch } from 'react-redux';
 import { IMPORT_LIMITS } from '../../../../domain/scheduling/tools/limits.js';
 import { deleteBatch } from '../../../actions/scheduling/index.js';
 import { useFormats, useToast } from '../../../hooks/index.js';
-import { Banner, Button, Card, EmptyState, Page, Table, Text } from '../../../widgets/index.js';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  Page,
+  Row,
+  Table,
+  Text,
+} from '../../../widgets/index.js';
 import { Findings } from '../Findings.js';
 import { useShiftFormats } from '../useShiftFormats.js';
-import { useOutcomeColumn, useShiftColumn } from './columns.js';
 import { ExampleTable } from './ExampleTable.js';
 import { ImportPage } from './ImportPage.js';
+import { OutcomeTag } from './OutcomeTag.js';
 import { DepartmentSelect } from './RangeControls.js';
+import { useShiftColumn } from './useShiftColumn.js';
 
 const RotaItemsTable = ({ items }) => {
   const { t } = useTranslation();
   const { getUserName, formatPosition } = useShiftFormats();
 
-  const renderAssignee = ({ shift, warnings }) => (
+  const renderAssignee = ({ shift, outcome, warnings }) => (
     <>
-      <Text>{shift.assigneeId ? getUserName(shift.assigneeId) : t('scheduling.openShift')}</Text>
+      <Row wrap gap="xs">
+        <Text>{shift.assigneeId ? getUserName(shift.assigneeId) : t('scheduling.openShift')}</Text>
+        <OutcomeTag outcome={outcome} />
+      </Row>
       <Text variant="caption">{formatPosition(shift)}</Text>
       <Findings check={{ warnings }} />
     </>
@@ -27,7 +40,6 @@ const RotaItemsTable = ({ items }) => {
   const columns = [
     useShiftColumn(),
     { key: 'name', title: t('common.name'), render: renderAssignee },
-    useOutcomeColumn(),
   ];
   return <Table scroll columns={columns} rows={items.map(item => ({ ...item, ...item.shift }))} />;
 };

@@ -7,7 +7,9 @@ import { selectDepartmentsById, selectUsersById } from '../../../selectors/index
 import { Banner, Table, Text } from '../../../widgets/index.js';
 import { ExampleTable } from './ExampleTable.js';
 import { ImportPage } from './ImportPage.js';
-import { useOutcomeColumn } from './columns.js';
+import { OutcomeTag } from './OutcomeTag.js';
+
+const renderOutcome = ({ outcome }) => <OutcomeTag outcome={outcome} />;
 
 const StaffItemsTable = ({ items }) => {
   const { t } = useTranslation();
@@ -35,7 +37,7 @@ const StaffItemsTable = ({ items }) => {
       render: ({ name }) => name,
       getDetail: describeChanges,
     },
-    useOutcomeColumn(),
+    { key: 'outcome', title: t('common.status'), width: 88, align: 'right', render: renderOutcome },
   ];
   return <Table scroll columns={columns} rows={items} />;
 };

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '../../../hooks/index.js';
-import { Tag } from '../../../widgets/index.js';
-
-const OUTCOME_TONES = { added: 'good', updated: 'caution', unchanged: 'neutral' };
 
 /** The Table column for a row's `start` and `end`. */
 export const useShiftColumn = () => {
@@ -16,19 +13,5 @@ export const useShiftColumn = () => {
     isStrong: true,
     render: ({ start }) => formatInstantDate(start),
     getDetail: ({ start, end }) => formatTimeRange(start, end),
-  };
-};
-
-/** The Table column for what an import does with a row. */
-export const useOutcomeColumn = () => {
-  const { t } = useTranslation();
-  return {
-    key: 'outcome',
-    title: t('common.status'),
-    width: 88,
-    align: 'right',
-    render: ({ outcome }) => (
-      <Tag tone={OUTCOME_TONES[outcome]} label={t(`import.outcome.${outcome}`)} />
-    ),
   };
 };
