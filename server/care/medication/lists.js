@@ -1,8 +1,11 @@
+import map from 'lodash/map.js';
 import pick from 'lodash/pick.js';
 
 import { listResidentDoses } from '../../../domain/care/medication/index.js';
 import { ApiError, getLocalDate, resolveWallTime } from '../../../domain/index.js';
 import { getRecord, listPage, queryTable } from '../../database/index.js';
+
+const PAGE_SIZE = 500;
 
 // Written as in the partial index that serves it.
 const NEEDS_REVIEW_SQL = "flags <> '{}' and resolved_at is null";
@@ -23,10 +26,11 @@ export const listOrders = (context, query) => {
     const entries = queryTable(context, 'marEntries').whereRaw(NEEDS_REVIEW_SQL);
     orders.whereIn('id', entries.select('medOrderId'));
   }
-  return listPage(orders, query, { pageSize: 500 });
+  return listPage(orders, query, { pageSize: PAGE_SIZE });
 };
 
-const queryLastGivenIds = context => {
+/** A page of the current orders, each with the `entryId` of its last given dose. */
+const listLastGivenIds = (context, cursor) => {
   const { db, now, facility } = context;
   const lastGivenId = db('marEntries as given')
     .select('given.id')
@@ -34,18 +38,22 @@ const queryLastGivenIds = context => {
     .whereNot('given.status', 'corrected')
     .orderBy('given.recordedAt', 'desc')
     .limit(1)
-    .as('id');
-  return queryOrders(context, { from: getLocalDate(now, facility.timezone) }).select(lastGivenId);
+    .as('entryId');
+  const orders = queryOrders(context, { from: getLocalDate(now, facility.timezone) });
+  return listPage(orders.select('id', lastGivenId), { cursor }, { pageSize: PAGE_SIZE });
 };
 
 /** Lists stored entries, corrected and duplicate ones included, by date and then arrival. */
-export const listEntries = (context, query) => {
+export const listEntries = async (context, query) => {
   const entries = queryTable(context, 'marEntries').where(pick(query, 'residentId', 'doseId'));
   if (query.from) entries.where('date', '>=', query.from);
   if (query.to) entries.where('date', '<=', query.to);
   if (query.needsReview) entries.whereRaw(NEEDS_REVIEW_SQL);
-  if (query.lastGiven) entries.whereRaw('id = any(array ?)', [queryLastGivenIds(context)]);
-  return listPage(entries, query, { orderBy: ['date', 'seq'], pageSize: 500 });
+  if (!query.lastGiven)
+    return listPage(entries, query, { orderBy: ['date', 'seq'], pageSize: PAGE_SIZE });
+
+  const { items, next } = await listLastGivenIds(context, query.cursor);
+  return { items: await entries.whereRaw('id = any(?)', [map(items, 'entryId')]), next };
 };
 
 const toDoseItem = ({ id, order, terms, entry, isLate, ...dose }) => ({

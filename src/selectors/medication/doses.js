@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 
 import {
   canRecordDoses,
-  evaluateDose,
+  getUnrecordedResult,
   isUpcomingDose,
   listScheduledDoses,
 } from '../../../domain/care/medication/index.js';
@@ -28,19 +28,26 @@ const selectNearbyDoses = createSelector(
     )
 );
 
-/** The doses with no record from yesterday to tomorrow. Care staff get only their own orders'. */
-export const selectUnrecordedDoses = createSelector(
-  [selectNearbyDoses, selectEntriesByDoseId, selectResidentsById, selectCurrentUser, selectNow],
-  (doses, entriesByDoseId, residentsById, user, now) => {
+// Care staff get only the orders that name them. This is not recomputed for each record or minute.
+const selectOwnDoses = createSelector(
+  [selectNearbyDoses, selectResidentsById, selectCurrentUser],
+  (doses, residentsById, user) => {
     const isReader = !hasPermission(user, 'doses.record');
-    const getResident = dose => residentsById[dose.order.residentId];
-    const unrecordedDoses = doses
-      .filter(dose => !entriesByDoseId[dose.id]?.some(({ status }) => status === 'current'))
-      .filter(dose => getResident(dose)?.status === 'active')
-      .filter(dose => isReader || canRecordDoses(user, dose.order))
-      .map(dose => evaluateDose(dose, { resident: getResident(dose), now }));
-    return sortBy(unrecordedDoses, 'scheduledAt', 'resident.name', 'resident.id', 'order.drug');
+    const ownDoses = doses
+      .filter(({ order }) => isReader || canRecordDoses(user, order))
+      .map(dose => ({ ...dose, resident: residentsById[dose.order.residentId] }))
+      .filter(({ resident }) => resident?.status === 'active');
+    return sortBy(ownDoses, 'scheduledAt', 'resident.name', 'resident.id', 'order.drug');
   }
+);
+
+/** The doses with no record from yesterday to tomorrow, by time and resident. */
+export const selectUnrecordedDoses = createSelector(
+  [selectOwnDoses, selectEntriesByDoseId, selectNow],
+  (doses, entriesByDoseId, now) =>
+    doses
+      .filter(({ id }) => !entriesByDoseId[id]?.some(({ status }) => status === 'current'))
+      .map(dose => ({ ...dose, result: getUnrecordedResult(dose, dose.resident, now) }))
 );
 
 /** The unrecorded doses that are `due` now, were `missed` in the last 24 hours, or are `upcoming`. */

@@ -1,9 +1,9 @@
-import { toTerms } from '../../../domain/care/medication/index.js';
 import { enqueueWork, signOut } from '../../../src/actions/index.js';
 import { appForegrounded, clockOffsetMeasured } from '../../../src/reducers/index.js';
 import { selectRecord } from '../../../src/selectors/index.js';
 import { MONDAY, toLondonInstant, TUESDAY } from '../../server/medication/support.js';
 import { createMemoryDevice, createMemoryServer, startApp, waitUntil } from '../support/app.js';
+import { addResidentWithOrder } from './support.js';
 
 let server;
 let device;
@@ -21,30 +21,7 @@ beforeEach(() => {
   device.notifications.cancelAll.mockImplementation(async () => {
     scheduled = [];
   });
-
-  const createdAt = toLondonInstant('06:00');
-  const terms = toTerms({
-    dose: '5 mg',
-    route: 'Oral',
-    times: ['08:00', '20:00'],
-    startDate: MONDAY,
-  });
-  resident = server.database.saveRecord('residents', {
-    name: 'Margaret Ellis',
-    status: 'active',
-    allergies: [],
-    awayPeriods: [],
-  });
-  order = server.database.saveRecord('med-orders', {
-    ...terms,
-    residentId: resident.id,
-    drug: 'Amlodipine',
-    status: 'active',
-    version: 1,
-    versions: [{ ...terms, version: 1, effectiveAt: createdAt }],
-    delegateIds: [],
-    createdAt,
-  });
+  ({ resident, order } = addResidentWithOrder(server, ['08:00', '20:00']));
 });
 
 /** Signs in a person who works 15:00 to 23:00 on Monday, when the server's clock says noon. */

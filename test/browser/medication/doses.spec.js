@@ -85,13 +85,13 @@ test('a correction of an older day keeps the old record in view', async ({ openP
   await checkScreen(phone, 'medication-corrected');
 });
 
-test('a PRN dose inside its interval needs a reason', async ({ openPhone }) => {
+test('a second PRN dose takes a reason, not a double tap', async ({ openPhone }) => {
   await ward.addOrder({ drug: 'Paracetamol', dose: '1 g', prn: true, minIntervalMinutes: 240 });
   const phone = await openPhone(ward.nurse);
   await openMar(phone);
-  await phone.tap('Record a dose: Paracetamol');
-  await phone.tap('Given');
-  await phone.tap('Record a dose: Paracetamol');
+  await phone.tap('Record: Paracetamol');
+  await phone.getByRole('button', 'Given').dblclick();
+  await phone.tap('Record: Paracetamol');
   await phone.expectText('Too close to another dose');
   await checkScreen(phone, 'medication-prn');
   await phone.tap('Given');
@@ -123,4 +123,13 @@ test('named care staff cannot give a drug that matches an allergy', async ({ ope
   await phone.expectText('Do not give this. Ask a nurse.');
   await expect(phone.getByRole('button', /^Given/)).toBeHidden();
   await checkScreen(phone, 'medication-care-staff');
+});
+
+test("an open dose form warns when a colleague's record arrives", async ({ openPhone }) => {
+  const phone = await openPhone(ward.nurse);
+  await phone.tap(/^Doses due/);
+  await phone.tap(/Margaret Ellis/);
+  await phone.tap('Given, with note');
+  await ward.recordDose(order, {}, await ward.addUser('nurse'));
+  await phone.expectText(/^Someone has just recorded this dose/);
 });

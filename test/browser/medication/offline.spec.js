@@ -16,7 +16,7 @@ test.beforeEach(async ({ server, openPhone }) => {
   phone = await openPhone(ward.nurse);
   await openMar(phone);
   phone.relay.disconnect();
-  await phone.expectText(/^Offline since .*09:0/);
+  await phone.expectText(/^Offline since Mon 4 Oct · 09:0/);
 });
 
 const giveOffline = async drug => {

@@ -32,7 +32,7 @@ test('an order for a penicillin drug is saved only once its warning is confirmed
 
 test("changed times start tomorrow, after today's doses are shown", async () => {
   await ward.addOrder();
-  await phone.tap('Change or stop Amlodipine');
+  await phone.tap(/^Amlodipine.*5 mg/);
   await phone.fill('Time 1', '1000');
   await phone.getByText('09:00 Later').last().scrollIntoViewIfNeeded();
   await checkScreen(phone, 'medication-change');
@@ -47,7 +47,7 @@ test('an order that matches a new allergy is marked, and can be stopped', async 
   await ward.addOrder({ drug: 'Naproxen' });
   await ward.changeResident({ allergies: ['penicillin', 'aspirin'] });
   await phone.expectText('Matches a new allergy');
-  await phone.tap('Change or stop Naproxen');
+  await phone.tap(/^Naproxen.*5 mg/);
   await checkScreen(phone, 'medication-new-allergy');
   await phone.tap('Stop order');
   await phone.expectText('Stop Naproxen?');
@@ -55,4 +55,27 @@ test('an order that matches a new allergy is marked, and can be stopped', async 
 
   await phone.expectText(/^Stopped · Today/);
   expect(await ward.listDoses()).toEqual([]);
+});
+
+test('a PRN order keeps its limits and named care staff when its dose changes', async () => {
+  const carer = await ward.addUser('care_staff', { name: 'Tomas Berg' });
+  await phone.tap('Add order');
+  await phone.fill('Drug', 'Paracetamol');
+  await phone.fill('Dose', '1 g');
+  await phone.fill('Route', 'By mouth');
+  await phone.choose('How often', 'As needed');
+  await phone.fill('Least hours between doses', '4.5');
+  await phone.fill('Most doses in 24 hours', '4');
+  await phone.tap(/^Care staff who may record it/);
+  await phone.tap('Tomas Berg', 'checkbox');
+  await phone.tap('Done');
+  await phone.tap('Save order');
+  await phone.tap(/^Paracetamol.*1 g/);
+  await phone.fill('Dose', '500 mg');
+  await phone.tap('Save order');
+
+  await expectButton(phone, /^Paracetamol.*500 mg/);
+  expect((await ward.nurse.get('/med-orders')).items).toMatchObject([
+    { prn: true, minIntervalMinutes: 270, maxDosesPerDay: 4, delegateIds: [carer.id] },
+  ]);
 });

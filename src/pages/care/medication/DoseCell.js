@@ -41,10 +41,11 @@ export const DoseCell = ({ dose, rowAmount, onPress }) => {
 
 const styles = StyleSheet.create({
   cell: {
-    minWidth: '22.5%',
+    minWidth: 72,
     maxWidth: '100%',
     alignItems: 'center',
-    padding: SPACING.xs,
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.xs,
     borderWidth: 1,
     borderRadius: RADIUS,
   },

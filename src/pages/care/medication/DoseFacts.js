@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy.js';
+import min from 'lodash/min.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -26,7 +27,10 @@ export const DoseFacts = ({ dose, isSigning }) => {
   const { describeInstant, describeSchedule, getDoseTag, getUserName } = useMarText();
   const user = useSelector(selectCurrentUser);
   const { order, terms, scheduledAt, orderEntries } = dose;
-  const lastGiven = maxBy(orderEntries.filter(isGivenEntry), 'recordedAt');
+  // An entry with a time in the future must not hide the doses that were given after it arrived.
+  const lastGiven = maxBy(orderEntries.filter(isGivenEntry), ({ recordedAt, receivedAt }) =>
+    min([recordedAt, receivedAt])
+  );
   const lastGivenText = lastGiven
     ? joinDetails(describeInstant(lastGiven.recordedAt), getUserName(lastGiven.userId))
     : t('mar.neverGiven');

@@ -8,7 +8,7 @@ import {
   isNoteRequired,
 } from '../../../../domain/care/medication/index.js';
 import { isFutureTime } from '../../../../domain/index.js';
-import { Banner, Form } from '../../../widgets/index.js';
+import { Banner, Form, useUnsavedInput } from '../../../widgets/index.js';
 import { useWallTime } from '../useWallTime.js';
 import { DoseWarnings } from './DoseWarnings.js';
 
@@ -20,6 +20,9 @@ export const DoseForm = ({ dose, recorder, initialFields, onSaved }) => {
   const initialWallTime = splitInstant(initialInstant);
   const [chosenResult, setChosenResult] = useState(initialFields.result);
   const { correctsId } = initialFields;
+  // Someone who tapped Given may believe that it is saved, so closing always asks.
+  useUnsavedInput(!correctsId);
+
   const needsNote = entryFields =>
     isNoteRequired(entryFields) || recorder.listWarnings(entryFields).length > 0;
 

@@ -67,7 +67,7 @@ export const DoseSheet = ({ openedDose, onClose }) => {
       )}
       <DoseFacts dose={dose} isSigning={recorder.canRecord} />
       {entries.map(each => (
-        <EntryCard key={each.id} entry={each} isReadOnly={Boolean(formFields)} />
+        <EntryCard key={each.id} entry={each} isCorrecting={Boolean(formFields)} />
       ))}
       {formFields && (
         <DoseForm dose={dose} recorder={recorder} initialFields={formFields} onSaved={onClose} />

@@ -11,11 +11,11 @@ import { Button, Card, Column, Form, Row, Tag, Text } from '../../../widgets/ind
 import { joinDetails, useMarText } from './useMarText.js';
 
 /** One record of a dose. A nurse resolves its flags here. */
-export const EntryCard = ({ entry, isReadOnly }) => {
+export const EntryCard = ({ entry, isCorrecting }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { describeInstant, getUserName } = useMarText();
-  const canResolve = usePermission('doses.review') && needsReview(entry) && !isReadOnly;
+  const canResolve = usePermission('doses.review') && needsReview(entry);
   const [isResolving, setIsResolving] = useState(false);
 
   const { id, result, note, recordedAt, receivedAt, allergyConfirmedBy, resolvedBy } = entry;
@@ -54,7 +54,7 @@ export const EntryCard = ({ entry, isReadOnly }) => {
           ))}
         </Row>
       )}
-      {canResolve && !isResolving && (
+      {canResolve && !isResolving && !isCorrecting && (
         <Button icon="flag" label={t('mar.review')} onPress={() => setIsResolving(true)} />
       )}
       {canResolve && isResolving && (

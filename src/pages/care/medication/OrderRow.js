@@ -17,7 +17,7 @@ import {
   selectTimezone,
   selectToday,
 } from '../../../selectors/index.js';
-import { Button, Column, IconAction, Row, Tag, Text } from '../../../widgets/index.js';
+import { Button, Column, Icon, Row, Text, Touchable } from '../../../widgets/index.js';
 import { DoseCell } from './DoseCell.js';
 import { joinDetails, useMarText } from './useMarText.js';
 
@@ -40,66 +40,75 @@ export const OrderRow = ({ order, date, doses, onDosePress, onEdit }) => {
   const openPrnDose = () =>
     onDosePress(toUnscheduledDose(order, { doseId: null, date, time: null, scheduledAt: now }));
 
-  return (
-    <Column gap="sm" style={styles.row}>
-      <Row align="flex-start">
-        <Column grow gap="none" align="flex-start">
-          <Text variant="strong">{joinDetails(drug, terms.dose)}</Text>
-          <Text variant="caption">{joinDetails(terms.route, describeSchedule(terms))}</Text>
-          {Boolean(terms.instructions) && <Text variant="caption">{terms.instructions}</Text>}
-          {hasPendingChange && (
-            <Text variant="label" color="caution">
-              {t('orders.fromTomorrow', {
-                terms: joinDetails(order.dose, order.route, describeSchedule(order)),
-              })}
-            </Text>
-          )}
-          {stoppedAt && (
-            <Tag label={joinDetails(t('orders.stopped'), describeInstant(stoppedAt))} />
-          )}
-          {!stoppedAt && order.unconfirmedAllergies.length > 0 && (
-            <Tag tone="danger" label={t('orders.newAllergy')} />
-          )}
-        </Column>
-        {onEdit && (
-          <IconAction
-            icon="pencil"
-            size={18}
-            label={t('orders.changeDrug', { drug })}
-            onPress={onEdit}
-          />
-        )}
+  const description = (
+    <Column gap="none">
+      <Row gap="xs">
+        <Text variant="strong">{drug}</Text>
+        {onEdit && <Icon name="pencil" size={14} color="accent" />}
       </Row>
-      {doses.length > 0 && (
-        <Row wrap align="stretch">
-          {doses.map(dose => (
-            <DoseCell
-              key={dose.id}
-              dose={dose}
-              rowAmount={terms.dose}
-              onPress={() => onDosePress(dose)}
-            />
-          ))}
-        </Row>
+      <Text variant="label">{joinDetails(terms.dose, terms.route)}</Text>
+      <Text variant="caption">{describeSchedule(terms)}</Text>
+      {Boolean(terms.instructions) && <Text variant="caption">{terms.instructions}</Text>}
+      {hasPendingChange && (
+        <Text variant="label" color="caution">
+          {t('orders.fromTomorrow', {
+            terms: joinDetails(order.dose, order.route, describeSchedule(order)),
+          })}
+        </Text>
       )}
-      {doses.length === 0 && !prn && <Text variant="caption">{t('mar.noDoseThisDay')}</Text>}
-      {canRecordPrn && (
-        <Button
-          icon="plus"
-          label={t('mar.recordDose')}
-          aria-label={`${t('mar.recordDose')}: ${drug}`}
-          onPress={openPrnDose}
-        />
+      {stoppedAt && (
+        <Text variant="label">{joinDetails(t('orders.stopped'), describeInstant(stoppedAt))}</Text>
+      )}
+      {!stoppedAt && order.unconfirmedAllergies.length > 0 && (
+        <Text variant="label" color="danger">
+          {t('orders.newAllergy')}
+        </Text>
       )}
     </Column>
+  );
+
+  return (
+    <Row style={styles.row}>
+      <Column grow>
+        {onEdit ? (
+          <Touchable accessibilityHint={t('orders.changeHint')} onPress={onEdit}>
+            {description}
+          </Touchable>
+        ) : (
+          description
+        )}
+      </Column>
+      <Row wrap gap="xs" align="stretch" style={styles.cells}>
+        {doses.map(dose => (
+          <DoseCell
+            key={dose.id}
+            dose={dose}
+            rowAmount={terms.dose}
+            onPress={() => onDosePress(dose)}
+          />
+        ))}
+        {canRecordPrn && (
+          <Button
+            icon="plus"
+            label={t('mar.recordDose')}
+            aria-label={`${t('mar.recordDose')}: ${drug}`}
+            onPress={openPrnDose}
+          />
+        )}
+        {doses.length === 0 && !canRecordPrn && (
+          <Text variant="caption">{t('mar.noDoseThisDay')}</Text>
+        )}
+      </Row>
+    </Row>
   );
 };
 
 const styles = StyleSheet.create({
   row: {
     paddingHorizontal: 14,
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: COLORS.line,
   },
+  cells: { width: '49%' },
 });

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { getElapsedMinutes } from '../../../../domain/index.js';
+import { useFormats } from '../../../hooks/index.js';
 import { selectIsOffline, selectLastSyncedAt, selectNow } from '../../../selectors/index.js';
 import { Banner } from '../../../widgets/index.js';
-import { useMarText } from './useMarText.js';
 
 // A connected phone confirms its records each minute.
 const STALE_AFTER_MINUTES = 2;
@@ -12,7 +12,7 @@ const STALE_AFTER_MINUTES = 2;
 /** Warns that a dose shown as due may already be recorded on another phone. */
 export const StaleMarBanner = () => {
   const { t } = useTranslation();
-  const { describeInstant } = useMarText();
+  const { formatDateTime } = useFormats();
   const isOffline = useSelector(selectIsOffline);
   const lastSyncedAt = useSelector(selectLastSyncedAt);
   const now = useSelector(selectNow);
@@ -20,7 +20,7 @@ export const StaleMarBanner = () => {
   const isStale = lastSyncedAt && getElapsedMinutes(lastSyncedAt, now) > STALE_AFTER_MINUTES;
   if (!isOffline && !isStale) return null;
   const title = lastSyncedAt
-    ? t(isOffline ? 'mar.offlineSince' : 'mar.staleSince', { time: describeInstant(lastSyncedAt) })
+    ? t(isOffline ? 'mar.offlineSince' : 'mar.staleSince', { time: formatDateTime(lastSyncedAt) })
     : t('sync.status.offline');
   return <Banner tone="caution" icon="cloud-off" title={title} message={t('mar.offlineHint')} />;
 };

@@ -41,8 +41,7 @@ export const useDoseRecorder = ({ order, resident, date, time, entries, orderEnt
       id,
       medOrderId: order.id,
       orderVersion: order.version,
-      date,
-      time,
+      ...(!order.prn && { date, time }),
       recordedAt,
       ...fields,
     };
@@ -74,7 +73,7 @@ export const useDoseRecorder = ({ order, resident, date, time, entries, orderEnt
       })
     );
     haptics.signalSuccess();
-    showToast(t('common.saved'));
+    showToast(t('mar.saved', { drug }));
     return true;
   };
 
