@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy.js';
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
@@ -39,21 +40,28 @@ export const readRota = ({ rows, answers, departmentId }, records) => {
   return { shifts, range, review, unusedHeadings: layout.unusedHeadings };
 };
 
-const getShiftKey = ({ departmentId, assigneeId, date, startTime, endTime }) =>
-  [departmentId, assigneeId, date, startTime, endTime].join();
+// Wall times, because a file cannot say which of two repeated hours it means.
+const getShiftKey = (shift, timezone) =>
+  [shift.departmentId, shift.assigneeId, ...Object.values(getWallTimes(shift, timezone))].join();
 
-/** Returns `takeStoredShift(shift)`, which pairs a file's shift with an equal stored one, once. */
-const createStoredShiftMatcher = (storedShifts, timezone) => {
-  const storedByKey = groupBy(storedShifts, each =>
-    getShiftKey({ ...each, ...getWallTimes(each, timezone) })
-  );
-  return shift => {
-    // A clock change can move a shift type's time.
-    const wallTimes = getWallTimes(resolveShiftTimes(shift, timezone), timezone);
-    const matches = storedByKey[getShiftKey({ ...shift, ...wallTimes })] ?? [];
-    const index = matches.findIndex(({ role }) => !shift.isRoleStated || role === shift.role);
-    return index < 0 ? null : matches.splice(index, 1)[0];
-  };
+/**
+ * A Map from the file's shifts to equal stored ones, one to one. A stored shift also matches as it
+ * was when imported, so that importing again after a fill or a swap does not double it.
+ */
+const pairStoredShifts = (shifts, { storedShifts, importedShifts, facility: { timezone } }) => {
+  const pairs = new Map();
+  for (const candidates of [storedShifts, importedShifts]) {
+    const unpaired = differenceBy(candidates, [...pairs.values()], 'id');
+    const unpairedByKey = groupBy(unpaired, each => getShiftKey(each, timezone));
+    for (const shift of shifts.filter(each => !pairs.has(each))) {
+      const matches =
+        unpairedByKey[getShiftKey({ ...shift, ...resolveShiftTimes(shift, timezone) }, timezone)] ??
+        [];
+      const index = matches.findIndex(({ role }) => !shift.isRoleStated || role === shift.role);
+      if (index >= 0) pairs.set(shift, matches.splice(index, 1)[0]);
+    }
+  }
+  return pairs;
 };
 
 const resolveInstants = (shift, timezone, review) => {
@@ -68,15 +76,13 @@ const resolveInstants = (shift, timezone, review) => {
   }
 };
 
-/** What importing would add to `storedShifts`. Adds the new shifts to `workloads` in place. */
-export const planRotaImport = (
-  { shifts, review, unusedHeadings },
-  { facility, storedShifts, workloads }
-) => {
-  const takeStoredShift = createStoredShiftMatcher(storedShifts, facility.timezone);
+/** What importing would add to the stored `rota`. Adds the new shifts to its `workloads` in place. */
+export const planRotaImport = ({ shifts, review, unusedHeadings }, rota) => {
+  const { facility, workloads } = rota;
+  const storedByShift = pairStoredShifts(shifts, rota);
 
   const planShift = (shift, index) => {
-    const stored = takeStoredShift(shift);
+    const stored = storedByShift.get(shift);
     const instants = stored ?? resolveInstants(shift, facility.timezone, review);
     if (!instants) return null;
     const fields = pick(

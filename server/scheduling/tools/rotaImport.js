@@ -16,9 +16,16 @@ export const previewRotaImport = async (context, body) => {
     shiftTypes: await queryTable(context, 'shiftTypes').orderBy('name'),
   });
   const span = getInstantRange(rota.range.from, addDays(rota.range.to, 1), facility.timezone);
+  const storedShifts = await queryShiftsStarting(context, rota.range).orderBy('id');
+  const importEvents = await queryTable(context, 'shiftEvents')
+    .select('shiftId', 'after')
+    .where({ action: 'import' })
+    .whereRaw('shift_id = any(?)', [storedShifts.map(({ id }) => id)])
+    .orderBy('seq');
   const plan = planRotaImport(rota, {
     facility,
-    storedShifts: await queryShiftsStarting(context, rota.range).orderBy('id'),
+    storedShifts,
+    importedShifts: importEvents.map(({ shiftId, after }) => ({ ...after, id: shiftId })),
     workloads: await loadWorkloads(context, span),
   });
   return completePreview({ ...plan, ...rota.range });

@@ -32,7 +32,12 @@ export const planImport = (lines, answersByKey = {}) => {
   const answers = Object.entries(answersByKey).map(([key, value]) => ({ key, value }));
   const workloads = createWorkloads({ ...RECORDS, facility: FACILITY, shifts: [], timeOff: [] });
   const rota = readRota({ rows, answers, departmentId: 'maple' }, RECORDS);
-  const plan = planRotaImport(rota, { facility: FACILITY, storedShifts: [], workloads });
+  const plan = planRotaImport(rota, {
+    facility: FACILITY,
+    storedShifts: [],
+    importedShifts: [],
+    workloads,
+  });
   return {
     ...plan,
     shifts: plan.items.map(({ shift }) =>

@@ -49,6 +49,14 @@ test('importing twice changes nothing, equal open shifts included', async () => 
   assert.deepEqual(await site.listShifts(), shifts);
 });
 
+test('importing again does not double a shift that was since given to someone else', async () => {
+  const site = await createRotaFacility(server);
+  await importRota(site);
+  const { id, version } = (await site.listShifts()).find(({ status }) => status === 'open');
+  await site.admin.patch(`/shifts/${id}`, { assigneeId: site.admin.id, version });
+  assert.equal((await importRota(site)).added, 0);
+});
+
 test('two confirmations at once add the shifts once', async () => {
   const site = await createRotaFacility(server);
   const body = {
