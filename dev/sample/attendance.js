@@ -11,8 +11,9 @@ const postPunch = (client, kind, at) =>
 /** Punches a few minutes either side of each shift, and leaves one in progress open. */
 const punchShifts = async (client, shifts, now) => {
   for (const [index, { start, end }] of sortBy(shifts, 'start').entries()) {
-    await postPunch(client, 'in', addMinutes(start, -((index * 3 + 2) % 8)));
-    const clockOut = addMinutes(end, (index * 2) % 5);
+    const seed = index + client.name.length;
+    await postPunch(client, 'in', addMinutes(start, -((seed * 3) % 8)));
+    const clockOut = addMinutes(end, (seed * 2) % 5);
     if (clockOut < now) await postPunch(client, 'out', clockOut);
   }
 };

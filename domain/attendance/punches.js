@@ -9,6 +9,7 @@ import { isEmptyEntry, isOpenEntry, isOverdueEntry } from './entries.js';
 
 // A delayed clock-in this close before a stored one is a duplicate, not a separate shift.
 const SAME_SHIFT_MINUTES = 8 * 60;
+const MAX_PUNCH_AGE_MINUTES = 366 * 24 * 60;
 
 // A punch from an offline phone can arrive after later ones, so it applies at its own time.
 const findAdjacentEntries = (entries, at) => {
@@ -26,9 +27,13 @@ export const findLatestEntry = (entries, now) => {
   return next ?? previous;
 };
 
+// A phone whose clock has reset would otherwise file the entry in a period that nobody opens.
+const isImplausibleTime = (at, now) =>
+  isFutureTime(at, now) || getElapsedMinutes(at, now) > MAX_PUNCH_AGE_MINUTES;
+
 const listPunchFlags = ({ at, inGeofence }, now) => [
   ...(inGeofence === false ? ['outside_geofence'] : []),
-  ...(isFutureTime(at, now) ? ['future_time'] : []),
+  ...(isImplausibleTime(at, now) ? ['implausible_time'] : []),
 ];
 
 const resolveClockIn = ({ previous, next }, punch, now) => {

@@ -20,33 +20,27 @@ import {
 import { EntryTable } from './EntryTable.js';
 import { PunchButton, useSavePunch } from './PunchButton.js';
 
-/** The punch that PunchButton does not offer while `entry` is open. */
+/** The punch that PunchButton does not offer. `entry` is the open entry, or null. */
 const AlternativePunchButton = ({ entry }) => {
   const { t } = useTranslation();
   const { formatDateTime } = useFormats();
   const savePunch = useSavePunch();
   const now = useSelector(selectNow);
 
-  if (isOverdueEntry(entry, now)) {
-    return (
-      <Button
-        variant="plain"
-        label={t('clock.stillWorking')}
-        onPress={() => savePunch({ kind: 'out' })}
-      />
-    );
-  }
-  const confirmation = {
-    title: t('clock.confirm.in'),
-    message: t('clock.forgotMessage', { at: formatDateTime(entry.clockIn) }),
+  const getAlternative = () => {
+    if (!entry) {
+      const confirmation = { title: t('clock.confirm.out'), message: t('clock.outAnywayMessage') };
+      return { label: t('clock.outAnyway'), punch: { kind: 'out' }, confirmation };
+    }
+    if (isOverdueEntry(entry, now))
+      return { label: t('clock.stillWorking'), punch: { kind: 'out' } };
+    const message = t('clock.forgotMessage', { at: formatDateTime(entry.clockIn) });
+    const confirmation = { title: t('clock.confirm.in'), message };
+    return { label: t('clock.forgot'), punch: { kind: 'in', forgotClockOut: true }, confirmation };
   };
-  return (
-    <Button
-      variant="plain"
-      label={t('clock.forgot')}
-      onPress={() => savePunch({ kind: 'in', forgotClockOut: true }, confirmation)}
-    />
-  );
+
+  const { label, punch, confirmation } = getAlternative();
+  return <Button variant="plain" label={label} onPress={() => savePunch(punch, confirmation)} />;
 };
 
 export const ClockPage = ({ navigation }) => {
@@ -75,7 +69,7 @@ export const ClockPage = ({ navigation }) => {
           {openEntry && <Text variant="caption">{describeOpenEntry(openEntry)}</Text>}
         </Column>
         <PunchButton />
-        {openEntry && <AlternativePunchButton entry={openEntry} />}
+        <AlternativePunchButton entry={openEntry} />
         {locationEnabled && <Text variant="caption">{t('clock.locationNote')}</Text>}
       </Card>
       <ResourceLoadState resource="time-entries">

@@ -30,8 +30,12 @@ const PunchTable = ({ punches, empty }) => {
       title: t('entry.person'),
       isStrong: true,
       render: ({ userId }) => usersById[userId]?.name,
-      getDetail: ({ kind, at, outcome }) =>
-        `${t(`clock.punch.${kind}`)} · ${formatDateTime(at)}\n${t(`flagged.outcome.${outcome}`)}`,
+      getDetail: ({ kind, at, receivedAt, outcome }) =>
+        [
+          `${t(`clock.punch.${kind}`)} · ${formatDateTime(at)}`,
+          t('entry.receivedAt', { at: formatDateTime(receivedAt) }),
+          t(`flagged.outcome.${outcome}`),
+        ].join('\n'),
     },
     {
       key: 'review',

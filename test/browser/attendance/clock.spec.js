@@ -146,6 +146,24 @@ test('one tap closes a forgotten entry and clocks in, offline too', async ({
   ]);
 });
 
+test('an offline phone clocks out an entry that another phone opened', async ({
+  server,
+  openPhone,
+}) => {
+  const { carer } = await createSite(server);
+  const phone = await openPhone(carer);
+  phone.relay.disconnect();
+  await clockIn(carer, '10-04 07:00');
+  await phone.tap("Today's entries");
+  await phone.tap('Clock out anyway');
+  await phone.tap('Clock out');
+  await phone.expectText('Clock-out saved');
+
+  phone.relay.reconnect();
+  await restartAt(server, phone, '10-04 09:00');
+  expect(await listEntries(carer)).toMatchObject([{ clockOut: expect.any(String) }]);
+});
+
 test('a punch in a locked period is reported to its author and the manager', async ({
   server,
   openPhone,

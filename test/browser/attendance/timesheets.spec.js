@@ -62,7 +62,7 @@ test('a manager approves a timesheet and exports its hours', async ({ server, op
     phone.tap('Export approved'),
   ]);
   expect(await readFile(await download.path(), 'utf8')).toContain(
-    `"Tomas Berg","${carer.email}","2027-10-04","2027-10-17","720","12.00"`
+    `Tomas Berg,${carer.email},2027-10-04,2027-10-17,720,12.00`
   );
 });
 

@@ -7,18 +7,16 @@ import {
   clockIn,
   clockOut,
   correctEntry,
+  createManagedFacility,
   getTimesheet,
   parseWallTime,
-  PAY_SETTINGS,
   recordEntry,
   submitTimesheet,
 } from './support.js';
 
 const server = await startTestServer();
 after(server.close);
-server.clock.set(parseWallTime('11-20 12:00'));
-const { addUser } = await server.createFacility(PAY_SETTINGS);
-const manager = await addUser('manager');
+const { addUser, manager } = await createManagedFacility(server);
 
 const addEntry = (client, user, inWallTime, outWallTime, id = undefined) =>
   client.post('/time-entries', {

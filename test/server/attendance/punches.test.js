@@ -13,17 +13,15 @@ import {
   clockOut,
   listEntries,
   parseWallTime,
-  PAY_SETTINGS,
   recordEntry,
   submitTimesheet,
+  createManagedFacility,
   getTimesheet,
 } from './support.js';
 
 const server = await startTestServer();
 after(server.close);
-server.clock.set(parseWallTime('11-20 12:00'));
-const { addUser } = await server.createFacility(PAY_SETTINGS);
-const manager = await addUser('manager');
+const { addUser, manager } = await createManagedFacility(server);
 
 const listPunches = async (user, filter = '') =>
   (await manager.get(`/punches?userId=${user.id}&${filter}`)).items;
@@ -136,7 +134,7 @@ test('a day from an offline phone is stored although a later entry is open', asy
 for (const [flag, recordPunches] of Object.entries({
   missed_clock_out: carer => clockIn(carer, '11-19 19:50'),
   over_16_hours: carer => recordEntry(carer, '10-04 07:00', '10-04 23:01'),
-  future_time: carer => clockIn(carer, '11-21 08:00'),
+  implausible_time: carer => clockIn(carer, '11-21 08:00'),
   outside_geofence: async carer => {
     await clockIn(carer, '10-04 08:00', { inGeofence: true });
     await clockOut(carer, '10-04 16:00', { inGeofence: false });
@@ -153,6 +151,12 @@ for (const [flag, recordPunches] of Object.entries({
     );
   });
 }
+
+test('a clock-in from a phone whose clock has reset is kept and flagged', async () => {
+  const body = { id: randomUUID(), at: '2001-01-01T00:10:00.000Z' };
+  const entry = await (await addUser('nurse')).post('/time-entries/clock-in', body);
+  assert.deepEqual([entry.clockIn, entry.flags[0]], [body.at, 'implausible_time']);
+});
 
 test('managers are told of a flagged punch but not of an ordinary one', async () => {
   const socket = await openTestSocket(manager);

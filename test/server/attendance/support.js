@@ -9,6 +9,13 @@ export const PAY_SETTINGS = { payPeriodAnchor: '2027-10-04' };
 export const parseWallTime = wallTime =>
   resolveWallTime(...`2027-${wallTime}`.split(' '), 'Europe/London');
 
+/** Sets the clock to noon on 20 November 2027, and creates a facility with a `manager`. */
+export const createManagedFacility = async server => {
+  server.clock.set(parseWallTime('11-20 12:00'));
+  const site = await server.createFacility(PAY_SETTINGS);
+  return { ...site, manager: await site.addUser('manager') };
+};
+
 const definePunch =
   kind =>
   (client, wallTime, fields = {}) =>

@@ -14,6 +14,7 @@ import {
   approveTimesheet,
   clockIn,
   correctEntry,
+  createManagedFacility,
   getTimesheet,
   listEntries,
   parseWallTime,
@@ -24,12 +25,13 @@ import {
 
 const server = await startTestServer();
 after(server.close);
-server.clock.set(parseWallTime('11-20 12:00'));
-const { addUser } = await server.createFacility(PAY_SETTINGS);
-const manager = await addUser('manager');
+const { addUser, manager } = await createManagedFacility(server);
 
 const exportRows = async (client, date = '2027-10-04') =>
-  Papa.parse(String(await client.get(`/timesheets/export?date=${date}`)), { header: true }).data;
+  Papa.parse(String(await client.get(`/timesheets/export?date=${date}`)), {
+    header: true,
+    skipEmptyLines: true,
+  }).data;
 
 test("a night over a period's end counts once, in the period of its clock-in", async () => {
   const carer = await addUser('care_staff');
@@ -189,14 +191,12 @@ test('the exports count every entry once after any changes of pay period and tim
       await approveDrafts(admin, settings.payPeriodAnchor);
       await admin.patch('/facility', settings);
     }
+    const periodStarts = listDates('2027-09-01', dates.at(-1)).map(
+      date => getPayPeriod(settingsList.at(-1), date).from
+    );
     const rows = [];
-    for (const from of uniq(dates.map(date => getPayPeriod(settingsList.at(-1), date).from))) {
+    for (const from of uniq(periodStarts)) {
       await approveDrafts(admin, from);
-    }
-    const exportDates = listDates('2027-09-01', dates.at(-1));
-    for (const from of uniq(
-      exportDates.map(date => getPayPeriod(settingsList.at(-1), date).from)
-    )) {
       rows.push(...(await exportRows(admin, from)));
     }
     assert.equal(
