@@ -13,6 +13,17 @@ export const changeDraft = (roomId, changes) => (dispatch, getState) => {
   dispatch(draftChanged({ draftKey: selectDraftKey(getState(), roomId), ...changes }));
 };
 
+/**
+ * Changes a draft and writes it at once, because the timer that saves state stops in the
+ * background. A storage failure is reported when the draft is sent.
+ */
+export const saveDraft =
+  (draftKey, changes) =>
+  (dispatch, getState, { flushStorage }) => {
+    dispatch(draftChanged({ draftKey, ...changes }));
+    return flushStorage(outboxSlice.name).catch(noop);
+  };
+
 /** A message in the shape of another's `replyTo`. */
 export const toQuote = ({ id, seq, senderId, kind, body, attachment, retractedAt }) => ({
   id,
@@ -35,15 +46,13 @@ const getFileErrorCode = ({ size }) => {
  */
 export const attachFiles =
   (roomId, pickerName) =>
-  async (dispatch, getState, { device, flushStorage }) => {
+  async (dispatch, getState, { device }) => {
     const draftKey = selectDraftKey(getState(), roomId);
-    // Android can kill the app behind the camera. A storage failure is reported on sending.
-    await flushStorage(outboxSlice.name).catch(noop);
     const options = { directory: OUTBOX_DIRECTORY, multiple: true };
     const pickedFiles = await device.pickers[pickerName](options);
     const [rejectedFiles, acceptedFiles] = partition(pickedFiles, getFileErrorCode);
     const { files } = selectDraftByKey(getState(), draftKey);
-    dispatch(draftChanged({ draftKey, files: [...files, ...acceptedFiles] }));
+    await dispatch(saveDraft(draftKey, { files: [...files, ...acceptedFiles] }));
     await Promise.all(rejectedFiles.map(({ path }) => device.files.remove(path)));
     return rejectedFiles.map(file => ({ name: file.name, code: getFileErrorCode(file) }));
   };

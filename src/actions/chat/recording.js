@@ -4,8 +4,6 @@ import pick from 'lodash/pick.js';
 import { MAX_LEVEL_COUNT, MAX_VOICE_SECONDS } from '../../../domain/chat/index.js';
 import { ApiError } from '../../../domain/index.js';
 import {
-  draftChanged,
-  outboxSlice,
   recordingEnded,
   recordingPauseToggled,
   recordingProgressed,
@@ -15,7 +13,7 @@ import { getDraftKey, selectRecording, selectUserId } from '../../selectors/chat
 import { selectAccountId } from '../../selectors/index.js';
 import { generateId } from '../../utilities/index.js';
 import { runAudioTask } from './audioMutex.js';
-import { OUTBOX_DIRECTORY } from './drafts.js';
+import { OUTBOX_DIRECTORY, saveDraft } from './drafts.js';
 import { convertToLevel, resampleLevels } from './levels.js';
 import { pausePlayback } from './playback.js';
 
@@ -37,7 +35,7 @@ const createVoiceDraft = (recording, file) => ({
  */
 export const finishRecording =
   () =>
-  (dispatch, getState, { device, flushStorage }) =>
+  (dispatch, getState, { device }) =>
     runAudioTask(async () => {
       const recording = selectRecording(getState());
       if (!recording) return;
@@ -48,12 +46,10 @@ export const finishRecording =
           throw new ApiError(0, 'recording_too_short', `elapsedMs is ${recording.elapsedMs}`);
         }
         const voice = createVoiceDraft(recording, file);
-        dispatch(draftChanged({ draftKey: getDraftKey(recording), voice }));
+        await dispatch(saveDraft(getDraftKey(recording), { voice }));
       } finally {
         dispatch(recordingEnded());
       }
-      // The timer that saves state stops in the background. A failure is reported on sending.
-      await flushStorage(outboxSlice.name).catch(noop);
     });
 
 /** Like finishRecording, for a stop that the person did not ask for. It never rejects. */

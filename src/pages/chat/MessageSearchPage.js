@@ -52,11 +52,6 @@ export const MessageSearchPage = ({ navigation, route }) => {
       onPress={() => openResult(message)}
     />
   );
-  const emptyState = request ? (
-    <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />
-  ) : (
-    <EmptyState icon="search" title={t('chat.searchMessages')} message={t('chat.searchHint')} />
-  );
   return (
     <Page
       title={t('common.search')}
@@ -75,7 +70,14 @@ export const MessageSearchPage = ({ navigation, route }) => {
           items={items.filter(message => roomsById[message.roomId])}
           renderRow={renderRow}
           loadMore={loadMore}
-          empty={emptyState}
+          isSearch={query !== ''}
+          empty={
+            <EmptyState
+              icon="search"
+              title={t('chat.searchMessages')}
+              message={t('chat.searchHint')}
+            />
+          }
         />
       </LoadState>
     </Page>

@@ -27,7 +27,7 @@ export const RoomPage = ({ route }) => {
       padded={false}
     >
       {room ? (
-        <Conversation key={`${roomId} ${visitId}`} room={room} initialSeq={seq} />
+        <Conversation key={roomId} room={room} initialSeq={seq} visitId={visitId} />
       ) : (
         <RoomUnavailable />
       )}

@@ -4,6 +4,7 @@ import { isAccountChange } from './events.js';
 
 /**
  * What chat is doing in this run of the app. It is never saved.
+ * - `focusedRoomIds`: a list, because a page can gain focus before the previous one loses it.
  * - `recording`: `{ accountId, roomId, senderId, clientId, isPaused, elapsedMs, levels }`.
  * - `playback`: `{ accountId, roomId, noteKey, requestId, isLoading, positionMs }`.
  * - `uploadProgress`: a fraction by `clientId`, for each upload in flight.
@@ -11,7 +12,7 @@ import { isAccountChange } from './events.js';
 export const activitySlice = createSlice({
   name: 'chatActivity',
   initialState: {
-    focusedRoomId: null,
+    focusedRoomIds: [],
     hasCatchUpFailed: false,
     recording: null,
     playback: null,
@@ -19,10 +20,11 @@ export const activitySlice = createSlice({
   },
   reducers: {
     roomFocused: (state, { payload: roomId }) => {
-      state.focusedRoomId = roomId;
+      state.focusedRoomIds.push(roomId);
     },
     roomBlurred: (state, { payload: roomId }) => {
-      if (state.focusedRoomId === roomId) state.focusedRoomId = null;
+      const index = state.focusedRoomIds.indexOf(roomId);
+      if (index >= 0) state.focusedRoomIds.splice(index, 1);
     },
     catchUpSettled: (state, { payload: { hasFailed } }) => {
       state.hasCatchUpFailed = hasFailed;
@@ -62,7 +64,7 @@ export const activitySlice = createSlice({
   },
   extraReducers: builder =>
     builder.addMatcher(isAccountChange, state => {
-      Object.assign(state, { focusedRoomId: null, hasCatchUpFailed: false });
+      Object.assign(state, { focusedRoomIds: [], hasCatchUpFailed: false });
     }),
 });
 

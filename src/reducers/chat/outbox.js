@@ -1,6 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual.js';
 
+import { messagesChanged } from './events.js';
+
+const RETRACTED_QUOTE = { body: null, attachmentName: null, retracted: true };
+
 export const EMPTY_DRAFT = { text: '', replyTo: null, urgent: false, files: [], voice: null };
 
 /**
@@ -37,6 +41,13 @@ export const outboxSlice = createSlice({
       state.items = state.items.filter(item => item.clientId !== clientId);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(messagesChanged, (state, { payload: { messages } }) => {
+      const retractedIds = messages.filter(({ retractedAt }) => retractedAt).map(({ id }) => id);
+      for (const { replyTo } of [...Object.values(state.drafts), ...state.items]) {
+        if (retractedIds.includes(replyTo?.id)) Object.assign(replyTo, RETRACTED_QUOTE);
+      }
+    }),
 });
 
 export const {

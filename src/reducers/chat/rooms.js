@@ -82,7 +82,9 @@ export const roomsSlice = createSlice({
       })
       .addCase(messagesChanged, (state, { payload: { roomId, messages } }) => {
         const room = state.byId[roomId];
-        const changed = messages.find(message => isLaterRevision(message, room?.lastMessage));
+        if (!room) return;
+        room.revision = Math.max(room.revision, messages.at(-1).revision);
+        const changed = messages.find(message => isLaterRevision(message, room.lastMessage));
         if (changed) room.lastMessage = changed;
       })
       .addMatcher(isAccountChange, () => roomsSlice.getInitialState()),

@@ -53,6 +53,6 @@ const selectRecipientsByState = createSelector(
  */
 export const selectReceipts = (state, message) => {
   const { seq, retractedAt, urgent, senderId } = message;
-  const hasReceipts = seq && !retractedAt && (urgent || senderId === selectUserId(state));
+  const hasReceipts = urgent || (seq && !retractedAt && senderId === selectUserId(state));
   return hasReceipts ? selectRecipientsByState(state, message) : null;
 };

@@ -15,7 +15,7 @@ export const selectAreRoomsLoaded = state => state.chatRooms.isLoaded;
 export const selectHasCatchUpFailed = state => state.chatActivity.hasCatchUpFailed;
 
 /** The room whose conversation is the focused page, or null. */
-export const selectFocusedRoomId = state => state.chatActivity.focusedRoomId;
+export const selectFocusedRoomId = state => state.chatActivity.focusedRoomIds.at(-1) ?? null;
 
 export const selectIsRoomOnScreen = (state, roomId) =>
   state.runtime.isForeground && selectFocusedRoomId(state) === roomId;

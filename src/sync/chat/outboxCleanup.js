@@ -2,7 +2,13 @@ import differenceBy from 'lodash/differenceBy.js';
 import noop from 'lodash/noop.js';
 
 import { getCachePath, OUTBOX_DIRECTORY } from '../../actions/chat/index.js';
-import { appStarted, getLastSeq, mediaCached, outboxItemRemoved } from '../../reducers/index.js';
+import {
+  appStarted,
+  getLastSeq,
+  mediaCached,
+  outboxItemRemoved,
+  outboxSlice,
+} from '../../reducers/index.js';
 import {
   selectMessages,
   selectOutboxFiles,
@@ -24,13 +30,15 @@ const findFinishedItem = state =>
   );
 
 /** Removes sent items and the files that nothing in the outbox refers to. */
-export const startOutboxCleanup = ({ dispatch, getState, listen, device }) => {
+export const startOutboxCleanup = ({ dispatch, getState, listen, device, flushStorage }) => {
   // The sender's copy goes to the cache, so that it plays or opens without a download.
   const removeFinishedItem = async () => {
     const item = findFinishedItem(getState());
     if (!item) return;
     dispatch(outboxItemRemoved(item.clientId));
     if (!item.file) return;
+    // After a kill, a saved item must still find its file.
+    await flushStorage(outboxSlice.name);
     // The server's copy of a photo differs: it is upright and has no location.
     if (isRoomVisible(getState(), item) && !item.mediaMime.startsWith('image/')) {
       await device.files.move(item.file.path, getCachePath({ ...item, id: item.ack.id }));

@@ -2,10 +2,16 @@ import fc from 'fast-check';
 import range from 'lodash/range.js';
 
 import { ApiError } from '../../../domain/index.js';
-import { fetchOlderMessages, markRoomRead } from '../../../src/actions/chat/index.js';
+import {
+  changeDraft,
+  fetchOlderMessages,
+  markRoomRead,
+  toQuote,
+} from '../../../src/actions/chat/index.js';
 import { signOut } from '../../../src/actions/index.js';
 import { clockOffsetMeasured, historySlice, pageReceived } from '../../../src/reducers/index.js';
 import {
+  selectDraft,
   selectMessage,
   selectReceipts,
   selectRooms,
@@ -116,6 +122,13 @@ describe('retractions', () => {
     runWhileOffline(chat.post);
     await phone.waitForSeq(4);
     expect(phone.select(selectMessage, chat.room.id, 4).body).toBeNull();
+  });
+
+  test('a retraction clears the quote in a draft reply', () => {
+    const [message] = chat.room.messages;
+    phone.dispatch(changeDraft(chat.room.id, { replyTo: toQuote(message) }));
+    chat.server.retractMessage(message);
+    expect(phone.select(selectDraft, chat.room.id).replyTo.body).toBeNull();
   });
 
   test("a retraction clears the room's preview", () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
@@ -15,8 +15,14 @@ export const TextBar = ({ roomId, draft, onSend }) => {
   const { text, setText, saveText } = useDraftText(roomId);
   const { recordVoice, pickFiles } = useCapture(roomId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const inputRef = useRef(null);
+  const quotedId = draft.replyTo?.id;
   const hasFiles = draft.files.length > 0;
   const label = hasFiles ? t('chat.caption') : t('chat.message');
+
+  useEffect(() => {
+    if (quotedId) inputRef.current.focus();
+  }, [quotedId]);
 
   const handlePick = pickerName => {
     saveText();
@@ -47,6 +53,7 @@ export const TextBar = ({ roomId, draft, onSend }) => {
           onPress={() => handlePick('takePhoto')}
         />
         <TextInput
+          ref={inputRef}
           multiline
           aria-label={label}
           placeholder={label}

@@ -2,7 +2,7 @@ import debounce from 'lodash/debounce.js';
 import { useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
-import { draftChanged } from '../../../reducers/index.js';
+import { saveDraft } from '../../../actions/chat/index.js';
 import { selectDraft, selectDraftKey } from '../../../selectors/chat/index.js';
 
 const SAVE_DELAY_MS = 300;
@@ -21,7 +21,7 @@ export const useDraftText = roomId => {
     // Read once, because the last save can follow its author's sign-out.
     const draftKey = selectDraftKey(getState(), roomId);
     const storeText = text => {
-      dispatch(draftChanged({ draftKey, text }));
+      dispatch(saveDraft(draftKey, { text }));
       setUnsavedText(current => (current === text ? null : current));
     };
     return debounce(storeText, SAVE_DELAY_MS, { maxWait: MAX_SAVE_DELAY_MS });

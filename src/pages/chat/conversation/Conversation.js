@@ -25,20 +25,16 @@ const useRoomPresence = roomId => {
   useEffect(() => () => dispatch(roomClosed(roomId)), [dispatch, roomId]);
 };
 
-/** A room's messages and composer. Give it a `key` that changes with the room. */
-export const Conversation = ({ room, initialSeq = null }) => {
+const Timeline = ({ listRef, room, initialSeq }) => {
   const { t } = useTranslation();
-  const listRef = useRef(null);
   const storedMessages = useSelector(state => selectMessages(state, room.id));
   const pendingMessages = useSelector(state => selectPendingMessages(state, room.id));
   const messages = useMemo(
     () => [...storedMessages, ...pendingMessages],
     [storedMessages, pendingMessages]
   );
-  const { anchor, showMessage, distantSeq, setDistantSeq } = useAnchor(room, initialSeq);
+  const { anchor, showMessage, distantSeq, setDistantSeq } = useAnchor(room.id, initialSeq);
   const { handlers, overlay } = useMessageOverlays(messages, { onShowQuoted: showMessage });
-  const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd(), []);
-  useRoomPresence(room.id);
 
   return (
     <>
@@ -64,7 +60,6 @@ export const Conversation = ({ room, initialSeq = null }) => {
           )}
         </View>
       )}
-      <Composer roomId={room.id} onSent={scrollToEnd} />
       {overlay}
       {distantSeq !== null && (
         <ContextSheet
@@ -74,6 +69,20 @@ export const Conversation = ({ room, initialSeq = null }) => {
           onClose={() => setDistantSeq(null)}
         />
       )}
+    </>
+  );
+};
+
+/** A room's messages and composer. Key it by room. A new `visitId` returns to `initialSeq`. */
+export const Conversation = ({ room, initialSeq = null, visitId }) => {
+  const listRef = useRef(null);
+  const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd(), []);
+  useRoomPresence(room.id);
+
+  return (
+    <>
+      <Timeline key={visitId} listRef={listRef} room={room} initialSeq={initialSeq} />
+      <Composer roomId={room.id} onSent={scrollToEnd} />
     </>
   );
 };

@@ -14,6 +14,7 @@ import { UrgentNotice } from './UrgentNotice.js';
 import { useOlderMessages } from './useOlderMessages.js';
 
 const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const DRAW_DISTANCE = 200;
 const VIEWABILITY = { minimumViewTime: 200 };
 // A new message is briefly out of view while the list follows it.
 const MIN_ROWS_BELOW_FOR_BUTTON = 3;
@@ -37,6 +38,7 @@ const useReadMarker = (roomId, rows, lastVisibleIndex) => {
 export const MessageList = ({ ref, room, messages, anchor, handlers }) => {
   const { t } = useTranslation();
   const listRef = useRef(null);
+  const heightRef = useRef(0);
   const rows = useMessageRows(room, messages, anchor.unreadSeq);
   const { loadOlder, header } = useOlderMessages(room.id, messages[0].seq);
   const [visibleRows, setVisibleRows] = useState([]);
@@ -52,6 +54,15 @@ export const MessageList = ({ ref, room, messages, anchor, handlers }) => {
 
   const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
   useImperativeHandle(ref, () => ({ scrollToEnd }));
+
+  // Keeps the lowest message in view when the keyboard or the composer takes space.
+  const handleLayout = ({ nativeEvent: { layout } }) => {
+    const lostHeight = heightRef.current - layout.height;
+    heightRef.current = layout.height;
+    if (lostHeight <= 0 || layout.height === 0 || !listRef.current) return;
+    const offset = listRef.current.getAbsoluteLastScrollOffset() + lostHeight;
+    listRef.current.scrollToOffset({ offset, animated: false });
+  };
 
   const handleViewableItemsChanged = useCallback(
     ({ viewableItems }) => setVisibleRows(viewableItems.map(({ item }) => item)),
@@ -69,13 +80,14 @@ export const MessageList = ({ ref, room, messages, anchor, handlers }) => {
   );
 
   return (
-    <View style={styles.container}>
+    <View onLayout={handleLayout} style={styles.container}>
       <FlashList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
+        drawDistance={DRAW_DISTANCE}
         initialScrollIndex={initialIndex >= 0 ? initialIndex : undefined}
         maintainVisibleContentPosition={SCROLL_BEHAVIOR}
         ListHeaderComponent={header}

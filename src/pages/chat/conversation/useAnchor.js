@@ -1,10 +1,11 @@
 import noop from 'lodash/noop.js';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { fetchOlderMessages } from '../../../actions/chat/index.js';
-import { countsAsUnread } from '../../../reducers/index.js';
+import { countsAsUnread, getLastSeq } from '../../../reducers/index.js';
 import {
+  selectIsRoomOnScreen,
   selectMessage,
   selectMessages,
   selectRoom,
@@ -39,34 +40,60 @@ const createAnchor = (state, roomId, highlightedSeq) => ({
   highlightedSeq,
 });
 
-const createInitialAnchor = (state, room, highlightedSeq) => {
+const createInitialAnchor = (state, roomId, highlightedSeq) => {
+  const room = selectRoom(state, roomId);
   const seq = highlightedSeq ?? (room.unread > 0 ? room.readSeq + 1 : null);
-  return seq && !selectMessage(state, room.id, seq)
-    ? { key: generateId(), awaitedSeq: seq }
-    : createAnchor(state, room.id, highlightedSeq);
+  return seq && !selectMessage(state, roomId, seq)
+    ? { key: generateId(), awaitedSeq: seq, highlightedSeq }
+    : createAnchor(state, roomId, highlightedSeq);
+};
+
+/** Calls `onBacklog` when unread messages arrive in bulk, or had arrived while off screen. */
+const useBacklogListener = (roomId, onBacklog) => {
+  const store = useStore();
+  const callOnBacklog = useEffectEvent(onBacklog);
+
+  useEffect(() => {
+    let shownSeq = getLastSeq(selectMessages(store.getState(), roomId));
+    let wasOnScreen = true;
+    return store.subscribe(() => {
+      const state = store.getState();
+      const isOnScreen = selectIsRoomOnScreen(state, roomId);
+      const lastSeq = getLastSeq(selectMessages(state, roomId));
+      if (isOnScreen && lastSeq > shownSeq) {
+        const isBacklog = !wasOnScreen || lastSeq - shownSeq > 1;
+        if (isBacklog && findFirstUnreadSeq(state, roomId) > shownSeq) callOnBacklog();
+        shownSeq = lastSeq;
+      }
+      wasOnScreen = isOnScreen;
+    });
+  }, [store, roomId]);
 };
 
 /**
  * Decides where a room's list starts: at `initialSeq`, else at the first unread message, else at
- * the end. `anchor` is `{ key, unreadSeq, highlightedSeq }`, or `{ key, awaitedSeq }` while that
- * message is fetched. `showMessage(seq)` restarts the list there, or sets `distantSeq` if it cannot.
+ * the end. `anchor` is `{ key, unreadSeq, highlightedSeq }`, with `awaitedSeq` while that message
+ * is fetched. `showMessage(seq)` restarts the list there, or sets `distantSeq` if it cannot.
  */
-export const useAnchor = (room, initialSeq) => {
+export const useAnchor = (roomId, initialSeq) => {
   const store = useStore();
-  const roomId = room.id;
   const [anchor, setAnchor] = useState(() =>
-    createInitialAnchor(store.getState(), room, initialSeq)
+    createInitialAnchor(store.getState(), roomId, initialSeq)
   );
   const [distantSeq, setDistantSeq] = useState(null);
-  const { awaitedSeq } = anchor;
+  const { awaitedSeq, highlightedSeq } = anchor;
+
+  useBacklogListener(roomId, () => {
+    if (!highlightedSeq) setAnchor(createInitialAnchor(store.getState(), roomId, null));
+  });
 
   useEffect(() => {
     if (!awaitedSeq) return;
     fetchThroughMessage(store, roomId, awaitedSeq).then(isHeld => {
-      setAnchor(createAnchor(store.getState(), roomId, isHeld ? initialSeq : null));
-      if (!isHeld) setDistantSeq(initialSeq);
+      setAnchor(createAnchor(store.getState(), roomId, isHeld ? highlightedSeq : null));
+      if (!isHeld) setDistantSeq(highlightedSeq);
     });
-  }, [store, roomId, awaitedSeq, initialSeq]);
+  }, [store, roomId, awaitedSeq, highlightedSeq]);
 
   const showMessage = useCallback(
     async seq => {

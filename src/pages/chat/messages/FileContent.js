@@ -52,8 +52,8 @@ export const DocumentContent = ({ message, handlers }) => {
 };
 
 const styles = StyleSheet.create({
-  // A fixed size, so that the list does not move when a thumbnail arrives.
-  photo: { width: 248, maxWidth: '100%', height: 186 },
+  // A fixed height, so that the list does not move when a thumbnail arrives.
+  photo: { height: 200 },
   document: {
     flexDirection: 'row',
     alignItems: 'center',

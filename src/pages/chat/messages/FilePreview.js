@@ -19,8 +19,9 @@ export const Thumbnail = ({ message, style }) => {
   const { uri, error } = useImageUri(message, fetchThumbnail);
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <Icon name={error ? 'image-off' : 'image'} size={24} color="softText" />
-      {uri !== null && (
+      {uri === null ? (
+        <Icon name={error ? 'image-off' : 'image'} size={24} color="softText" />
+      ) : (
         <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
       )}
     </View>

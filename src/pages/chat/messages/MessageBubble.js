@@ -34,6 +34,9 @@ const CONTENT_BY_TYPE = {
   shift: ShiftCard,
 };
 
+// Any other bubble is as wide as its text.
+const WIDTH_BY_TYPE = { voice: 296, photo: 272 };
+
 export const getContentType = message => {
   if (message.retractedAt) return 'retracted';
   if (message.shiftId) return 'shift';
@@ -70,7 +73,8 @@ export const MessageBubble = ({ message, showsSender, handlers }) => {
   const dispatch = useDispatch();
   const ownId = useSelector(selectUserId);
   const messageKey = getMessageKey(message);
-  const Content = CONTENT_BY_TYPE[getContentType(message)];
+  const contentType = getContentType(message);
+  const Content = CONTENT_BY_TYPE[contentType];
   const selectMessage = () => handlers.onSelect(message);
 
   return (
@@ -82,6 +86,7 @@ export const MessageBubble = ({ message, showsSender, handlers }) => {
       onLongPress={selectMessage}
       style={({ pressed }) => [
         styles.bubble,
+        { width: WIDTH_BY_TYPE[contentType] },
         message.senderId === ownId && styles.own,
         (message.urgent || message.error) && styles.flagged,
         pressed && styles.pressed,
@@ -96,7 +101,7 @@ export const MessageBubble = ({ message, showsSender, handlers }) => {
         </Touchable>
       )}
       {Content && <Content key={messageKey} message={message} handlers={handlers} />}
-      {Boolean(message.body) && <Text>{message.body}</Text>}
+      {Boolean(message.body) && contentType !== 'shift' && <Text>{message.body}</Text>}
       {needsAcknowledgement(message, ownId) && (
         <Button
           key={message.id}

@@ -25,6 +25,7 @@ export const MessageFooter = ({ message, onPress }) => {
   const receipts = useSelector(state => selectReceipts(state, message));
   const delivery = describeDelivery(message, receipts, t);
   const isUnplayed = useSelector(state => selectIsUnplayed(state, message));
+  const time = formatTime(message.sentAt);
   const hasAudio = message.kind === 'voice' && !message.retractedAt;
 
   return (
@@ -37,7 +38,7 @@ export const MessageFooter = ({ message, onPress }) => {
       <Text variant="caption">
         {hasAudio && <VoiceTime note={message} />}
         {hasAudio && ' · '}
-        {[formatTime(message.sentAt), delivery].filter(Boolean).join(' · ')}
+        {(message.urgent ? [delivery, time] : [time, delivery]).filter(Boolean).join(' · ')}
       </Text>
       {isUnplayed && (
         <Text variant="label" color="accent">

@@ -8,6 +8,7 @@ import { outboxItemRetried } from '../../../reducers/index.js';
 import { selectUploadProgress } from '../../../selectors/chat/index.js';
 import { Button, Column, IconAction, Row, Text, useDialog } from '../../../widgets/index.js';
 import { useChatFormats } from '../useChatFormats.js';
+import { VoiceTime } from './VoicePlayer.js';
 
 /** Returns a function that asks, then discards the outbox item. */
 export const useDiscardItem = item => {
@@ -27,7 +28,7 @@ export const useDiscardItem = item => {
   };
 };
 
-/** The progress of an outbox item's file. Cancel acts at once, as the upload does not wait. */
+/** The progress of an outbox item's file. Cancel asks first, unless the upload is in flight. */
 export const UploadStatus = ({ item }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -41,6 +42,12 @@ export const UploadStatus = ({ item }) => {
     <Row gap="none" style={styles.upload}>
       <Column grow gap="xs">
         <Text variant="caption">
+          {item.kind === 'voice' && (
+            <>
+              <VoiceTime note={item} />
+              {' · '}
+            </>
+          )}
           {isUploading ? formatUploadProgress(progress, item.file.size) : t('chat.pending')}
         </Text>
         <View

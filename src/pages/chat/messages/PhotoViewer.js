@@ -40,7 +40,9 @@ const ZoomableImage = ({ uri, label, zoom, setZoom }) => {
       style={styles.stage}
     >
       <Image
-        alt={label}
+        accessible
+        role="img"
+        accessibilityLabel={label}
         source={{ uri }}
         resizeMode="contain"
         style={[styles.fill, { transform }]}

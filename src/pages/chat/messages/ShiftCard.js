@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { createRecord } from '../../../actions/index.js';
+import { SPACING } from '../../../globalStyles/index.js';
 import { useRecord, useRecordQuery } from '../../../hooks/index.js';
 import { selectUserId } from '../../../selectors/chat/index.js';
 import { selectNow } from '../../../selectors/index.js';
@@ -51,7 +53,7 @@ export const ShiftCard = ({ message }) => {
   const requestPickup = () =>
     dispatch(createRecord('shift-requests', { type: 'pickup', shiftId: message.shiftId }));
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.card}>
       <Column gap="none">
         <Text variant="strong" color="accent">
           {t('chat.coverNeeded')}
@@ -61,6 +63,7 @@ export const ShiftCard = ({ message }) => {
           {[t(`roles.${role}`), department?.name].filter(Boolean).join(' · ')}
         </Text>
       </Column>
+      {Boolean(message.body) && <Text>{message.body}</Text>}
       {statusTag ? (
         <Row>
           <Tag {...statusTag} />
@@ -71,3 +74,7 @@ export const ShiftCard = ({ message }) => {
     </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.xs },
+});

@@ -1,7 +1,7 @@
 import noop from 'lodash/noop.js';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import {
@@ -85,7 +85,7 @@ export const VoicePlayer = ({ note, style }) => {
 };
 
 /** A voice message. An unplayed one is fetched as it comes into view, for use offline. */
-export const VoiceContent = ({ message }) => {
+export const VoiceContent = ({ message, handlers }) => {
   const dispatch = useDispatch();
   const shouldPrefetch = useSelector(
     state => selectIsUnplayed(state, message) && !selectIsOffline(state)
@@ -94,10 +94,14 @@ export const VoiceContent = ({ message }) => {
   useEffect(() => {
     if (shouldPrefetch) dispatch(fetchMedia(message)).catch(noop);
   }, [dispatch, message, shouldPrefetch]);
-  return <VoicePlayer note={message} style={styles.message} />;
+  // Absorbs a tap that just misses a control, which would open the message's options.
+  return (
+    <Pressable accessible={false} tabIndex={-1} onLongPress={() => handlers.onSelect(message)}>
+      <VoicePlayer note={message} />
+    </Pressable>
+  );
 };
 
 const styles = StyleSheet.create({
-  message: { width: 272, maxWidth: '100%' },
   speed: { alignItems: 'center' },
 });

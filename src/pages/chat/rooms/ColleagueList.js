@@ -30,23 +30,20 @@ export const ColleagueList = () => {
       onPress={async () => openRoom((await dispatch(ensureDirectRoom(user.id))).id)}
     />
   );
-  const emptyState =
-    colleagues.length > 0 ? (
-      <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />
-    ) : (
-      <EmptyState
-        icon="users"
-        title={t('chat.noColleagues')}
-        message={t('chat.noColleaguesHint')}
-      />
-    );
   return (
     <>
       <SearchField label={t('chat.findColleague')} value={searchText} onChange={setSearchText} />
       <CardList
         items={filterBySearch(colleagues, searchText, user => user.name)}
         renderRow={renderRow}
-        empty={emptyState}
+        isSearch={searchText !== ''}
+        empty={
+          <EmptyState
+            icon="users"
+            title={t('chat.noColleagues')}
+            message={t('chat.noColleaguesHint')}
+          />
+        }
       />
     </>
   );

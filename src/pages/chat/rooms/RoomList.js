@@ -18,17 +18,6 @@ export const RoomList = ({ selectedId, onSelect, onCreate }) => {
   const [searchText, setSearchText] = useState('');
   const rooms = useSelector(selectRooms);
 
-  const emptyState =
-    rooms.length > 0 ? (
-      <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />
-    ) : (
-      <EmptyState
-        icon="message-square"
-        title={t('chat.noRooms')}
-        message={t('chat.noRoomsHint')}
-        action={{ label: t('chat.messageColleague'), onPress: onCreate }}
-      />
-    );
   return (
     <RoomsLoadState>
       {(rooms.length > MAX_ROOMS_WITHOUT_FILTER || searchText !== '') && (
@@ -36,7 +25,15 @@ export const RoomList = ({ selectedId, onSelect, onCreate }) => {
       )}
       <CardList
         items={filterBySearch(rooms, searchText, formatRoomName)}
-        empty={emptyState}
+        isSearch={searchText !== ''}
+        empty={
+          <EmptyState
+            icon="message-square"
+            title={t('chat.noRooms')}
+            message={t('chat.noRoomsHint')}
+            action={{ label: t('chat.messageColleague'), onPress: onCreate }}
+          />
+        }
         renderRow={(room, index) => (
           <RoomRow
             room={room}

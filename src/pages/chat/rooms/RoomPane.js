@@ -35,7 +35,7 @@ export const RoomPane = ({ roomId, seq, visitId }) => {
         </Column>
         <RoomDetailsAction roomId={roomId} />
       </Row>
-      <Conversation key={`${roomId} ${visitId}`} room={room} initialSeq={seq} />
+      <Conversation key={roomId} room={room} initialSeq={seq} visitId={visitId} />
     </Column>
   );
 };

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { getLocalDate } from '../../../../domain/index.js';
 import { toQuote } from '../../../actions/chat/index.js';
 import { COLORS, SPACING } from '../../../globalStyles/index.js';
-import { selectDraft, selectPendingMessages } from '../../../selectors/chat/index.js';
+import { selectDraft, selectPendingMessages, selectUserId } from '../../../selectors/chat/index.js';
 import { selectTimezone, selectToday } from '../../../selectors/index.js';
 import { Avatar, Column, Row, Tag, Text, Touchable } from '../../../widgets/index.js';
 import { useChatFormats } from '../useChatFormats.js';
@@ -17,12 +17,15 @@ const usePreview = (room, pendingMessages) => {
   const { t } = useTranslation();
   const { formatSender, formatQuote } = useChatFormats();
   const { text, voice, files } = useSelector(state => selectDraft(state, room.id));
+  const ownId = useSelector(selectUserId);
   const draftText = text.trim() || (voice ? t('chat.voiceNote') : files[0]?.name);
   const message = pendingMessages.at(-1) ?? room.lastMessage;
 
   if (draftText && room.unread === 0) return t('chat.draftPreview', { text: draftText });
   if (!message) return t('chat.noMessages');
-  return `${formatSender(message.senderId)}: ${formatQuote(toQuote(message))}`;
+  const summary = formatQuote(toQuote(message));
+  const isSenderInTitle = room.kind === 'direct' && message.senderId !== ownId;
+  return isSenderInTitle ? summary : `${formatSender(message.senderId)}: ${summary}`;
 };
 
 export const RoomRow = memo(({ room, isStriped, isSelected, onSelect }) => {

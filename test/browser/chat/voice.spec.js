@@ -1,0 +1,126 @@
+import { readFixture, uploadFile } from '../../server/chat/support.js';
+import { checkScreen, expect, test } from '../support/fixtures.js';
+import { createWard, enterRoom, getBubble, openRoomPhones, postMessages } from './steps.js';
+
+const readPlayer = ({ page }, property) =>
+  page.evaluate(name => document.querySelector('audio')?.[name] ?? 0, property);
+
+/** The length and peak amplitude of the audio that is playing. */
+const decodePlayingAudio = ({ page }) =>
+  page.evaluate(async () => {
+    const response = await fetch(document.querySelector('audio').src);
+    const audio = await new AudioContext().decodeAudioData(await response.arrayBuffer());
+    const peak = audio.getChannelData(0).reduce((max, sample) => Math.max(max, sample), 0);
+    return { duration: audio.duration, peak };
+  });
+
+const waitForTimer = ({ page }, time) =>
+  page.waitForFunction(
+    expected => document.querySelector('[role=timer]')?.textContent >= expected,
+    time,
+    { timeout: 60_000 }
+  );
+
+const waitForPosition = (phone, seconds) =>
+  expect.poll(() => readPlayer(phone, 'currentTime'), { intervals: [50] }).toBeGreaterThan(seconds);
+
+const seekToFraction = async (slider, fraction) => {
+  const { width, height } = await slider.boundingBox();
+  await slider.click({ position: { x: width * fraction, y: height / 2 } });
+};
+
+const uploadVoiceNote = async (client, body) => {
+  const bytes = await readFixture('voice-30s.m4a');
+  const { url } = await uploadFile(client, bytes, { name: 'voice.m4a', kind: 'voice' });
+  return { kind: 'voice', mediaUrl: url, body };
+};
+
+test('a 30-second voice note plays for a colleague within 5 seconds of sending', async ({
+  server,
+  openPhone,
+}) => {
+  const { ines, wen } = await createWard(server);
+  const [sender, listener] = await openRoomPhones(openPhone, [ines, wen]);
+
+  await sender.tap('Record a voice note');
+  await waitForTimer(sender, '0:05');
+  await checkScreen(sender, 'chat-recording');
+  await waitForTimer(sender, '0:30');
+  const sentAt = Date.now();
+  await sender.tap('Send');
+  await listener.tap('Play the voice note');
+  await waitForPosition(listener, 0);
+  expect(Date.now() - sentAt).toBeLessThan(5000);
+
+  const { duration, peak } = await decodePlayingAudio(listener);
+  expect(duration).toBeGreaterThan(29);
+  expect(peak).toBeGreaterThan(0.05);
+  await checkScreen(listener, 'chat-voice-playing');
+});
+
+test('10 seconds, a pause and 5 seconds are 15 in the file and on the bubble', async ({
+  server,
+  openPhone,
+}) => {
+  const { ines, listMessages } = await createWard(server);
+  const [phone] = await openRoomPhones(openPhone, [ines]);
+
+  await phone.tap('Record a voice note');
+  await waitForTimer(phone, '0:10');
+  await phone.tap('Pause');
+  // The pause is this test's input.
+  await phone.page.waitForTimeout(5000);
+  await phone.tap('Resume');
+  await waitForTimer(phone, '0:15');
+  await phone.tap('Stop');
+  await phone.tap('Play the voice note');
+  await waitForPosition(phone, 0);
+  await checkScreen(phone, 'chat-voice-draft');
+  await phone.tap('Send');
+
+  // The taps on Pause and Stop take time. A recording that included the pause would reach 20.
+  const footerText = await phone.getByText(/0:1[5-8] · \d\d:\d\d · Sent/).innerText();
+  const shownSeconds = Number(footerText.match(/0:(\d\d) ·/)[1]);
+  const [{ durationSec }] = await listMessages();
+  expect(Math.abs(durationSec - shownSeconds)).toBeLessThanOrEqual(1);
+});
+
+test('a listener seeks, speeds up, continues offline after a reload and hears the next note', async ({
+  server,
+  openPhone,
+}) => {
+  const { ines, wen, room } = await createWard(server);
+  const notes = [await uploadVoiceNote(ines, 'First'), await uploadVoiceNote(ines, 'Second')];
+  await postMessages(ines, room, notes);
+  const [phone] = await openRoomPhones(openPhone, [wen]);
+  const [first, second] = notes.map(({ body }) => getBubble(phone, body));
+
+  await first.getByRole('button', { name: 'Play the voice note' }).click();
+  await waitForPosition(phone, 0);
+  await seekToFraction(first.getByRole('slider'), 0.6);
+  await waitForPosition(phone, 17.5);
+  await phone.tap('Pause the voice note');
+  await expect(first).not.toContainText('Not played');
+  await expect(second).toContainText('Not played');
+
+  phone.relay.disconnect();
+  await expect(phone.getByRole('button', 'Sync: Offline')).toBeVisible();
+  await phone.page.reload();
+  await enterRoom(phone);
+  await first.getByRole('button', { name: 'Play the voice note' }).click();
+  await waitForPosition(phone, 17.5);
+  await phone.tap('Speed: 1×');
+  await expect.poll(() => readPlayer(phone, 'playbackRate')).toBe(1.5);
+
+  await seekToFraction(first.getByRole('slider'), 0.95);
+  await expect(second.getByRole('button', { name: 'Pause the voice note' })).toBeVisible();
+  await expect(second).toContainText(/0:0[1-9] \/ 0:30/);
+});
+
+test('a refused microphone explains how to allow it', async ({ server, openPhone }) => {
+  const { ines } = await createWard(server);
+  const phone = await enterRoom(await openPhone(ines, { permissions: [] }));
+  await phone.tap('Record a voice note');
+  await phone.expectText(/turn on Microphone/);
+  await checkScreen(phone, 'chat-microphone-refused');
+});
