@@ -59,7 +59,7 @@ describe('attaching', () => {
 describe('opening', () => {
   const sendAndOpen = async file => {
     await phone.sendFile(file);
-    await phone.waitForEmptyOutbox();
+    await waitUntil(async () => (await phone.device.files.list(OUTBOX_DIRECTORY)).length === 0);
     await phone.dispatch(openAttachment(chat.room.messages.at(-1)));
   };
 
