@@ -98,6 +98,13 @@ export const DRUG_CLASSES = {
       'nabumetone',
     ],
   },
+  aminosalicylates: {
+    stem: /salazi[nd]e$/,
+    ingredients: [
+      'mesalazine, mesalamine, asacol, pentasa, octasa, lialda',
+      'sulfasalazine, azulfidine, salazopyrin',
+    ],
+  },
   opioids: {
     names: 'opioid, opiate, narcotic',
     ingredients: [
@@ -204,6 +211,7 @@ export const DRUG_CLASSES = {
 /** Groups of classes between which an allergy can cross-react. */
 export const RELATED_CLASSES = [
   ['penicillins', 'cephalosporins', 'carbapenems'],
+  ['nsaids', 'aminosalicylates'],
   ['aceInhibitors', 'angiotensinBlockers'],
 ];
 
@@ -235,6 +243,8 @@ export const UNCLASSIFIED_INGREDIENTS = [
   'prochlorperazine, compazine, stemetil, buccastem',
   'levothyroxine, thyroxine, synthroid, eltroxin',
   'lidocaine, lignocaine, xylocaine, lidoderm, versatis, instillagel',
+  'colecalciferol, cholecalciferol, vitamin d, adcal d3, fultium',
+  'peanut, arachis, naseptin, cerumol',
   'iodine, betadine, inadine',
   'chlorhexidine, corsodyl, peridex, hibiscrub, hibiclens, instillagel',
 ];

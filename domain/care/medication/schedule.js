@@ -1,4 +1,5 @@
 import findLast from 'lodash/findLast.js';
+import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
@@ -12,6 +13,8 @@ import {
 
 /** A dose is on time from this long before its scheduled time until this long after. */
 export const DOSE_WINDOW_MINUTES = 60;
+
+const MAX_CACHED_INSTANTS = 5000;
 
 /** Not derived from the instant: a clock change can give two wall times the same one. */
 export const getDoseId = (orderId, date, time) => `${orderId}_${date}_${time}`;
@@ -30,13 +33,22 @@ export const prescribesDose = (terms, date, time) =>
 export const getTermsAt = (order, instant) =>
   findLast(order.versions, ({ effectiveAt }) => effectiveAt <= instant) ?? order.versions[0];
 
+// A facility's thousands of doses share a few wall times, and converting one is the slow step.
+const getDoseInstants = memoize(
+  (date, time, timezone) => {
+    const scheduledAt = resolveWallTime(date, time, timezone);
+    return { scheduledAt, missedAt: addMinutes(scheduledAt, DOSE_WINDOW_MINUTES) };
+  },
+  (...args) => args.join()
+);
+
 /**
  * The scheduled dose at a local date and time, or null if the order has none. A stop or a change
  * on the dose's date also applies to it while it is still due, so that it is not given as before.
  */
 export const findScheduledDose = (order, date, time, timezone) => {
-  const scheduledAt = resolveWallTime(date, time, timezone);
-  const missedAt = addMinutes(scheduledAt, DOSE_WINDOW_MINUTES);
+  if (getDoseInstants.cache.size > MAX_CACHED_INSTANTS) getDoseInstants.cache.clear();
+  const { scheduledAt, missedAt } = getDoseInstants(date, time, timezone);
   const scheduledTerms = getTermsAt(order, scheduledAt);
   if (scheduledAt < order.createdAt || !prescribesDose(scheduledTerms, date, time)) return null;
   if (order.stoppedAt && order.stoppedAt < missedAt) return null;
