@@ -10,8 +10,10 @@ import { listSearchTerms } from './searchTerms.js';
 import { parseUploadUrl } from './uploadRecords.js';
 
 const getOwnUpload = async ({ db, user }, { kind, mediaUrl }) => {
-  const id = parseUploadUrl(mediaUrl);
-  const upload = id && (await db('uploads').where({ id, uploaderId: user.id }).first());
+  const [upload] = await db('uploads')
+    .select('id', 'kind', 'name', 'mime', 'size', 'width', 'height', 'durationSec')
+    .whereRaw('id = ? and uploader_id = ?', [parseUploadUrl(mediaUrl), user.id])
+    .options({ name: 'select_own_upload' });
   if (!upload) {
     throw new ApiError(404, 'upload_not_found', "mediaUrl is not one of the sender's uploads");
   }

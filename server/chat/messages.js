@@ -5,7 +5,8 @@ import { assertMember, queryOwnRoomIds } from './members.js';
 import { MESSAGE_COLUMNS, queryMessages, toMessage } from './messageRecords.js';
 import { toPrefixQuery } from './searchTerms.js';
 
-// Sequence numbers have no gaps, so a page is a range. A non-member gets no rows.
+// Sequence numbers have no gaps, so a page is a range. A LIMIT parameter would make PostgreSQL plan
+// the statement again on every call. A non-member gets no rows.
 const SELECT_HISTORY = `
   select page.* from (
     select least(last_seq, cast(:before as integer) - 1) as newest_seq
@@ -13,8 +14,10 @@ const SELECT_HISTORY = `
     where id = :roomId and user_id = :userId
   ) as room, lateral (
     select ${MESSAGE_COLUMNS} from chat_message_records
-    where room_id = :roomId and seq <= newest_seq and seq > coalesce(:after, newest_seq - :limit)
-    order by seq limit :limit
+    where room_id = :roomId
+      and seq > coalesce(:after, newest_seq - :limit)
+      and seq <= least(newest_seq, cast(:after as bigint) + :limit)
+    order by seq
   ) as page
   order by seq`;
 

@@ -1,7 +1,9 @@
+import { readFile } from 'node:fs/promises';
+
 import {
   ADTS,
+  BufferSource,
   EncodedPacketSink,
-  FilePathSource,
   FLAC,
   Input,
   Logging,
@@ -49,13 +51,12 @@ const readContainer = async input => {
 /** Resolves to `{ mime, seconds }`, or to null unless the file is one readable audio track. */
 export const readAudio = async path => {
   const input = new Input({
-    source: new FilePathSource(path),
+    source: new BufferSource(await readFile(path)),
     formats: [...MIME_BY_FORMAT.keys()],
   });
   try {
     return await readContainer(input);
-  } catch (error) {
-    if (error.syscall) throw error;
+  } catch {
     return null;
   } finally {
     input.dispose();
