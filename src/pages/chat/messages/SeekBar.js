@@ -3,6 +3,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_LEVEL } from '../../../../domain/chat/index.js';
 import { resampleLevels } from '../../../actions/chat/index.js';
 import { TOUCH_TARGET } from '../../../globalStyles/index.js';
 import { formatAudioTime } from '../useChatFormats.js';
@@ -13,12 +14,22 @@ const STEP_MS = 5000;
 const END_MARGIN_MS = 600;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+// Quieter notes are not stretched to full height, so that silence still looks silent.
+const MIN_PEAK_LEVEL = 40;
+
+// Averaging lowers the peaks, so the loudest bar is scaled back to full height.
+const createBarLevels = levels => {
+  const averages = resampleLevels(levels, BAR_COUNT);
+  const peakLevel = Math.max(MIN_PEAK_LEVEL, ...averages);
+  return averages.map(level => (level / peakLevel) * MAX_LEVEL);
+};
+
 /** A waveform that seeks on a tap, or at the end of a drag. A scroll of the list cancels it. */
 export const SeekBar = ({ levels, positionMs, durationMs, onSeek }) => {
   const { t } = useTranslation();
   const boundsRef = useRef({ left: 0, width: 1 });
   const [draggedMs, setDraggedMs] = useState(null);
-  const barLevels = useMemo(() => resampleLevels(levels ?? [], BAR_COUNT), [levels]);
+  const barLevels = useMemo(() => createBarLevels(levels ?? []), [levels]);
 
   const clampPosition = targetMs => clamp(targetMs, 0, durationMs - END_MARGIN_MS);
   // Uses pageX, because Android's locationX is relative to whichever view is under a moving finger.
