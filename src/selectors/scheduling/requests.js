@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
 
+import { hasPermission } from '../../../domain/index.js';
 import { selectRecords } from '../records.js';
+import { selectCurrentUser } from '../session.js';
 
 export const selectRequests = state => selectRecords(state, 'shift-requests');
 
@@ -16,6 +18,17 @@ export const selectPendingRequests = createSelector([selectRequests], requests =
 /** The shifts whose assignee has reported sick. Staff know only their own. */
 export const selectSickShiftIds = createSelector([selectPendingRequests], requests =>
   requests.filter(request => request.sick).map(request => request.shiftId)
+);
+
+/** For a manager, the shifts of other people who have reported sick. */
+export const selectShiftIdsToCover = createSelector(
+  [selectPendingRequests, selectCurrentUser],
+  (requests, user) =>
+    hasPermission(user, 'shifts.manage')
+      ? requests
+          .filter(({ sick, requesterId }) => sick && requesterId !== user.id)
+          .map(({ shiftId }) => shiftId)
+      : []
 );
 
 export const selectTimeOff = state => selectRecords(state, 'time-off');
