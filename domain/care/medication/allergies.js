@@ -1,24 +1,10 @@
-import deburr from 'lodash/deburr.js';
 import intersection from 'lodash/intersection.js';
 import once from 'lodash/once.js';
+import uniq from 'lodash/uniq.js';
 
-import { DRUG_CLASSES, RELATED_CLASSES, UNCLASSIFIED_INGREDIENTS } from './drugTable.js';
-
-// Letters outside ASCII stay in a word, so that a name in another script matches itself.
-const WORD_PATTERN = /[a-z\u0370-\u1fff\u3040-\ud7ff]+|\d+/g;
-
-const splitWords = text => deburr(text).toLowerCase().match(WORD_PATTERN) ?? [];
-
-// Equates sulpha and sulfa, amoxycillin and amoxicilin, plurals, and the Spanish penicilina.
-const normalizeSpelling = word =>
-  word
-    .replace(/ph/g, 'f')
-    .replace(/y/g, 'i')
-    .replace(/([a-z])\1/g, '$1')
-    .replace(/(...)s$/, '$1')
-    .replace(/(....n)[aeo]$/, '$1');
-
-const listWords = text => splitWords(text).map(normalizeSpelling);
+import { DRUG_CLASSES, RELATED_CLASSES } from './drugTable.js';
+import { isMisspelling, listWords } from './spelling.js';
+import { UNCLASSIFIED_INGREDIENTS } from './unclassifiedDrugs.js';
 
 const toPhrase = words => ` ${words.join(' ')} `;
 
@@ -27,13 +13,13 @@ const FILLER_WORDS = new Set(
     rash hives itch itching swelling nausea vomiting cough anaphylaxis severe mild possible causes
     drug medicine medication tablet capsule cream ointment gel patch drops spray liquid solution
     suspension syrup injection inhaler oral eye skin release mcg unit dose and with all any the for
-    not none known`)
+    not none known alergia alergico comprimido crema gotas jarabe parche con del las los`)
 );
 
 // Many unrelated drugs share a salt, so a salt matches only when the allergy names nothing else.
 const SALT_WORDS = new Set(
   listWords(`sulfate sodium potassium calcium magnesium hydrochloride hcl chloride bromide acetate
-    carbonate citrate fumarate gluconate maleate phosphate succinate tartrate acid`)
+    carbonate citrate fumarate gluconate maleate phosphate succinate tartrate acid acido`)
 );
 
 const listTerms = (names, meaning) =>
@@ -50,19 +36,30 @@ const getTerms = once(() => [
   ]),
 ]);
 
+const getTableWords = once(() => uniq(getTerms().flatMap(({ phrase }) => phrase.split(' '))));
+
+const isSignificantWord = word => /\D{3}/.test(word) && !FILLER_WORDS.has(word);
+
+const listCorrections = word =>
+  getTableWords().includes(word) ? [] : getTableWords().filter(name => isMisspelling(word, name));
+
 const parseSubstance = text => {
-  const rawWords = splitWords(text);
-  const words = rawWords.map(normalizeSpelling);
+  const words = listWords(text);
+  const names = words.filter(word => isSignificantWord(word) && !SALT_WORDS.has(word));
   const phrase = toPhrase(words);
-  const terms = getTerms().filter(term => phrase.includes(term.phrase));
-  const stemClassIds = Object.keys(DRUG_CLASSES).filter(classId =>
-    rawWords.some(word => DRUG_CLASSES[classId].stem?.test(word))
-  );
+  const candidates = [...words, ...names.flatMap(listCorrections)];
+  const candidatePhrase = toPhrase(candidates);
+  const terms = getTerms().filter(term => candidatePhrase.includes(term.phrase));
+  const inferredClassIds = Object.keys(DRUG_CLASSES).filter(classId => {
+    const { stem, abbreviation } = DRUG_CLASSES[classId];
+    return names.join() === abbreviation || candidates.some(word => stem?.test(word));
+  });
   return {
     words,
+    names,
     phrase,
     ingredients: terms.map(term => term.ingredient).filter(Boolean),
-    classIds: [...terms.map(term => term.classId).filter(Boolean), ...stemClassIds],
+    classIds: [...terms.map(term => term.classId).filter(Boolean), ...inferredClassIds],
   };
 };
 
@@ -70,10 +67,10 @@ const hasCommonItem = (first, second) => intersection(first, second).length > 0;
 
 const isNameMatch = (allergen, drug) => {
   if (allergen.words.length > 0 && drug.phrase.includes(allergen.phrase)) return true;
-  const words = allergen.words.filter(word => /\D{3}/.test(word) && !FILLER_WORDS.has(word));
-  const names = words.filter(word => !SALT_WORDS.has(word));
-  if (names.length > 0) return hasCommonItem(names, drug.words);
-  return words.length > 0 && words.every(word => drug.words.includes(word));
+  const isDrugName = word => drug.names.some(name => word === name || isMisspelling(word, name));
+  if (allergen.names.length > 0) return allergen.names.some(isDrugName);
+  const salts = allergen.words.filter(isSignificantWord);
+  return salts.length > 0 && salts.every(salt => drug.words.includes(salt));
 };
 
 const getMatchKind = (allergen, drug) => {
@@ -86,8 +83,15 @@ const getMatchKind = (allergen, drug) => {
   return isNameMatch(allergen, drug) ? 'name' : null;
 };
 
+/** Whether two drug names are spelled alike, or share an ingredient that the table knows. */
+export const isSameDrug = (firstName, secondName) => {
+  const [first, second] = [firstName, secondName].map(name => parseSubstance(name));
+  return first.phrase === second.phrase || hasCommonItem(first.ingredients, second.ingredients);
+};
+
 /** Lists `{ allergy, kind }` for each match. `kind` is ingredient, class, related or name. */
 export const findAllergyMatches = (allergies, drugName) => {
+  if (allergies.length === 0) return [];
   const drug = parseSubstance(drugName);
   return allergies
     .map(allergy => ({ allergy, kind: getMatchKind(parseSubstance(allergy), drug) }))

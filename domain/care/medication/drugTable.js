@@ -1,16 +1,20 @@
 // Model-labelled, and not reviewed by a pharmacist. It is incomplete: no match never means "safe".
 
+const BETA_LACTAM_NAMES = 'lactam, betalactam, betalactamico';
+
 /**
  * Drug classes by id.
  * - `names`: how an allergy to the whole class is written.
- * - `stem`: matches the generic names of members that `ingredients` lacks.
+ * - `abbreviation`: names the class only when it stands alone, as "pen" but not "insulin pen".
+ * - `stem`: matches members that `ingredients` lacks, in the spelling that listWords returns.
  * - `ingredients`: each is a generic name, then its synonyms and US and UK brands. A combination
  *   product is listed under each of its ingredients.
  */
 export const DRUG_CLASSES = {
   penicillins: {
-    names: 'pcn, pencillin, beta lactam',
-    stem: /cillins?$/,
+    names: `pcn, pencillin, ${BETA_LACTAM_NAMES}`,
+    abbreviation: 'pen',
+    stem: /cilin$/,
     ingredients: [
       'penicillin, phenoxymethylpenicillin, benzylpenicillin, pen v, pen vk, pen g, bicillin',
       'amoxicillin, amox, amoxil, amoxiclav, coamoxiclav, augmentin',
@@ -21,8 +25,8 @@ export const DRUG_CLASSES = {
     ],
   },
   cephalosporins: {
-    names: 'cephalosporin, beta lactam',
-    stem: /^ce(f|ph)/,
+    names: `cephalosporin, ${BETA_LACTAM_NAMES}`,
+    stem: /^cef/,
     ingredients: [
       'cefalexin, keflex, ceporex',
       'cefaclor, ceclor, distaclor',
@@ -35,12 +39,12 @@ export const DRUG_CLASSES = {
     ],
   },
   carbapenems: {
-    names: 'carbapenem, beta lactam',
+    names: `carbapenem, ${BETA_LACTAM_NAMES}`,
     stem: /penem$/,
     ingredients: ['meropenem, merrem, meronem', 'ertapenem, invanz', 'imipenem, primaxin'],
   },
   sulfonamides: {
-    names: 'sulfa, sulfonamide, sulfur',
+    names: 'sulfa, sulfonamide, sulfamida, sulfur',
     ingredients: [
       'sulfamethoxazole, trimoxazole, cotrimoxazole, bactrim, septra, septrin, smx, smz',
       'sulfadiazine, silvadene, flamazine',
@@ -49,8 +53,8 @@ export const DRUG_CLASSES = {
     ],
   },
   macrolides: {
-    names: 'macrolide',
-    stem: /thromycin$/,
+    names: 'macrolide, mycin',
+    stem: /tromicin$/,
     ingredients: [
       'azithromycin, zithromax, z pak',
       'clarithromycin, biaxin, klaricid',
@@ -67,7 +71,7 @@ export const DRUG_CLASSES = {
     ],
   },
   tetracyclines: {
-    stem: /cyclines?$/,
+    stem: /ciclin$/,
     ingredients: ['doxycycline, vibramycin, doryx', 'minocycline, minocin', 'tetracycline'],
   },
   aminoglycosides: {
@@ -77,14 +81,15 @@ export const DRUG_CLASSES = {
   glycopeptides: { names: 'glycopeptide', ingredients: ['vancomycin, vancocin', 'teicoplanin'] },
   azoles: {
     names: 'azole',
-    stem: /conazole$/,
+    stem: /conazol$/,
     ingredients: ['fluconazole, diflucan', 'clotrimazole, canesten', 'miconazole, daktarin'],
   },
   nsaids: {
-    names: 'nsaid, anti inflammatory, anti inflammatories, salicylate',
+    names: `nsaid, anti inflammatory, anti inflammatories, non steroidal, nonsteroidal,
+      salicylate, aine, antiinflamatorio`,
     stem: /(profen|fenac|coxib|oxicam)$/,
     ingredients: [
-      'aspirin, asa, acetylsalicylic, ecotrin, disprin, aggrenox, excedrin, anadin',
+      'aspirin, asa, aas, acetylsalicylic, adiro, ecotrin, disprin, aggrenox, excedrin, anadin',
       'ibuprofen, advil, motrin, nurofen, brufen, ibugel, fenbid',
       'naproxen, aleve, naprosyn, vimovo',
       'diclofenac, voltaren, voltarol, arthrotec',
@@ -94,24 +99,25 @@ export const DRUG_CLASSES = {
       'ketorolac, toradol',
       'indometacin, indomethacin, indocin',
       'mefenamic, ponstan',
+      'subsalicylate, pepto bismol',
       'etodolac',
       'nabumetone',
     ],
   },
   aminosalicylates: {
-    stem: /salazi[nd]e$/,
+    stem: /salazi[nd]$/,
     ingredients: [
       'mesalazine, mesalamine, asacol, pentasa, octasa, lialda',
       'sulfasalazine, azulfidine, salazopyrin',
     ],
   },
   opioids: {
-    names: 'opioid, opiate, narcotic',
+    names: 'opioid, opiate, opiaceo, narcotic',
     ingredients: [
       'morphine, oramorph, zomorph, sevredol, mst, ms contin, roxanol',
-      'codeine, codamol, cocodamol, solpadol, zapain, tylenol 3, tylenol no 3, tylenol 4',
+      'codeine, codamol, cocodamol, solpadol, solpadeine, zapain, tylenol 3, tylenol no 3, tylenol 4',
       'dihydrocodeine, dydramol, codydramol',
-      'oxycodone, oxycontin, oxynorm, longtec, shortec, roxicodone, percocet',
+      'oxycodone, oxycontin, oxynorm, longtec, shortec, roxicodone, percocet, targinact',
       'hydrocodone, norco, vicodin, lortab',
       'hydromorphone, dilaudid, palladone',
       'buprenorphine, butrans, butec, transtec, suboxone',
@@ -130,7 +136,8 @@ export const DRUG_CLASSES = {
     ingredients: ['atorvastatin, lipitor', 'simvastatin, zocor, vytorin', 'rosuvastatin, crestor'],
   },
   aceInhibitors: {
-    names: 'ace inhibitor, acei, ace i',
+    names: 'ace inhibitor, acei, ace i, ieca',
+    abbreviation: 'ace',
     stem: /.{3}pril$/,
     ingredients: [
       'lisinopril, zestril, prinivil, zestoretic',
@@ -141,7 +148,7 @@ export const DRUG_CLASSES = {
   },
   angiotensinBlockers: {
     names: 'arb, angiotensin',
-    stem: /sartans?$/,
+    stem: /sartan$/,
     ingredients: ['losartan, cozaar', 'valsartan, diovan, entresto', 'candesartan, atacand, amias'],
   },
   betaBlockers: {
@@ -157,11 +164,11 @@ export const DRUG_CLASSES = {
   },
   calciumBlockers: {
     names: 'calcium channel blocker, ccb',
-    stem: /dipine$/,
+    stem: /dipin$/,
     ingredients: ['amlodipine, norvasc, istin', 'diltiazem, cardizem, tildiem', 'verapamil'],
   },
   thiazides: {
-    stem: /thiazides?$/,
+    stem: /tiazid$/,
     ingredients: ['hydrochlorothiazide, hctz, zestoretic', 'indapamide', 'chlorthalidone'],
   },
   benzodiazepines: {
@@ -184,9 +191,14 @@ export const DRUG_CLASSES = {
       'paroxetine, paxil, seroxat',
     ],
   },
+  tricyclics: {
+    names: 'tricyclic, tca',
+    stem: /(triptilin|ipramin)$/,
+    ingredients: ['amitriptyline, elavil', 'nortriptyline, pamelor', 'dosulepin', 'doxepin'],
+  },
   protonPumpInhibitors: {
     names: 'ppi, proton pump',
-    stem: /[oe]prazole$/,
+    stem: /[oe]prazol$/,
     ingredients: [
       'omeprazole, esomeprazole, prilosec, losec, nexium',
       'lansoprazole, prevacid, zoton',
@@ -195,7 +207,7 @@ export const DRUG_CLASSES = {
   },
   heparins: {
     names: 'lmwh',
-    stem: /parins?$/,
+    stem: /parin$/,
     ingredients: ['enoxaparin, lovenox, clexane', 'dalteparin, fragmin', 'tinzaparin, innohep'],
   },
   aromaticAnticonvulsants: {
@@ -213,38 +225,4 @@ export const RELATED_CLASSES = [
   ['penicillins', 'cephalosporins', 'carbapenems'],
   ['nsaids', 'aminosalicylates'],
   ['aceInhibitors', 'angiotensinBlockers'],
-];
-
-/** Ingredients that match only their own synonyms and brands. */
-export const UNCLASSIFIED_INGREDIENTS = [
-  `paracetamol, acetaminophen, apap, tylenol, panadol, calpol, percocet, norco, vicodin, lortab,
-   codamol, cocodamol, dydramol, codydramol, solpadol, zapain, ultracet, tramacet, excedrin`,
-  'trimethoprim, trimoxazole, cotrimoxazole, bactrim, septra, septrin, tmp',
-  'nitrofurantoin, macrobid, macrodantin, furadantin',
-  'metronidazole, flagyl',
-  'clindamycin, cleocin, dalacin',
-  'furosemide, frusemide, lasix, amilofruse',
-  'metformin, glucophage, janumet',
-  'warfarin, coumadin, jantoven',
-  'apixaban, eliquis',
-  'rivaroxaban, xarelto',
-  'clopidogrel, plavix',
-  'digoxin, lanoxin',
-  'allopurinol, zyloprim, zyloric',
-  'gabapentin, neurontin',
-  'pregabalin, lyrica',
-  'lamotrigine, lamictal',
-  'valproate, valproic, divalproex, depakote, epilim',
-  'donepezil, aricept',
-  'haloperidol, haldol',
-  'risperidone, risperdal',
-  'quetiapine, seroquel',
-  'metoclopramide, reglan, maxolon',
-  'prochlorperazine, compazine, stemetil, buccastem',
-  'levothyroxine, thyroxine, synthroid, eltroxin',
-  'lidocaine, lignocaine, xylocaine, lidoderm, versatis, instillagel',
-  'colecalciferol, cholecalciferol, vitamin d, adcal d3, fultium',
-  'peanut, arachis, naseptin, cerumol',
-  'iodine, betadine, inadine',
-  'chlorhexidine, corsodyl, peridex, hibiscrub, hibiclens, instillagel',
 ];

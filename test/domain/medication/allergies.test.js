@@ -39,6 +39,26 @@ const CASES = [
     matching: ['Potassium chloride 600 mg'],
     unrelated: ['sodium chloride', 'losartan potassium'],
   },
+  {
+    allergies: ['penicllin', 'penecillin', 'amoxicillan', 'β-lactams'],
+    matching: ['Amoxcillin', 'cloxacilina', 'dicloxacilin'],
+    unrelated: ['Insulin pen', 'penicillamine'],
+  },
+  {
+    allergies: ['asprin', 'ibuprofin', 'N.S.A.I.D.s', 'non-steroidals', 'AINEs', 'AAS'],
+    matching: ['Aspirin 75', 'diclofenaco', 'dexketoprofeno'],
+    unrelated: ['Insulin aspart', 'tramadol'],
+  },
+  {
+    allergies: ['codiene', 'codine', 'opiáceos'],
+    matching: ['Co-codamol', 'fentanilo', 'morfina'],
+    unrelated: ['iodine', 'trazodone', 'Toradol'],
+  },
+  { allergies: ['PEN allergy'], matching: ['amoxicillin'], unrelated: ['gabapentin'] },
+  { allergies: ['ACE', 'IECA'], matching: ['ramipril'], unrelated: ['acetaminophen'] },
+  { allergies: ['eritromicina'], matching: ['clarithromycin'], unrelated: ['vancomycin'] },
+  { allergies: ['zopilcone'], matching: ['Zopiclone'], unrelated: ['zolpidem'] },
+  { allergies: ['hydroxyzine'], matching: ['hidroxizina'], unrelated: ['hydralazine'] },
   { allergies: ['Анальгин'], matching: ['анальгин 500'], unrelated: ['аспирин 500'] },
 ];
 
