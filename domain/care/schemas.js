@@ -18,9 +18,11 @@ export const CARE_PLAN_STATUSES = ['active', 'closed'];
 export const FREQUENCIES = ['daily', 'shift', 'weekly', 'prn'];
 export const OUTCOMES = ['done', 'done_note', 'not_done'];
 
+export const ALLERGIES = defineSet(defineText(200), 50);
+
 const RESIDENT = { name: defineText(100), room: defineText(30), dob: DATE };
 const RESIDENT_OPTIONS = {
-  allergies: defineSet(defineText(200), 50),
+  allergies: ALLERGIES,
   noKnownAllergies: BOOLEAN,
   departmentId: allowNull(ID),
 };

@@ -28,18 +28,19 @@ const saveManualEntry = async (context, before, { reason, ...fields }) => {
   return saveEntry(context, before ? 'update' : 'create', { before, entry, reason });
 };
 
-/** A resend of `fields.id` returns the stored entry. */
-export const createManualEntry = async (context, fields) => {
-  const { id, userId } = fields;
-  await getRecord(context, 'users', userId);
-  await lockAttendance(context, userId);
-  const isResend = id && (await queryTable(context, 'timeEntries').where({ id, userId }).first());
-  if (isResend) return getEntry(context, id);
-  return saveManualEntry(context, undefined, { ...fields, source: 'manual' });
-};
-
 export const updateEntry = async (context, id, { version, ...changes }) =>
   saveManualEntry(context, await lockEntry(context, id, version), changes);
+
+/** A resend of `fields.id` stores no second entry, but applies times that were changed meanwhile. */
+export const createManualEntry = async (context, fields) => {
+  const { id, userId, clockIn, clockOut, reason } = fields;
+  await getRecord(context, 'users', userId);
+  await lockAttendance(context, userId);
+  const stored = id && (await queryTable(context, 'timeEntries').where({ id, userId }).first());
+  if (!stored) return saveManualEntry(context, undefined, { ...fields, source: 'manual' });
+  if (stored.clockIn === clockIn && stored.clockOut === clockOut) return getEntry(context, id);
+  return updateEntry(context, id, { version: 1, clockIn, clockOut, reason });
+};
 
 /** Clears the entry's flags. It changes no time, so a locked timesheet allows it. */
 export const acceptEntry = async (context, id, { version }) => {

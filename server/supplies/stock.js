@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
+import isMatch from 'lodash/isMatch.js';
 import pick from 'lodash/pick.js';
 
-import { assertPermission, isFutureTime } from '../../domain/index.js';
+import { ApiError, assertPermission, isFutureTime } from '../../domain/index.js';
 import { applySupplyTxn } from '../../domain/supplies/index.js';
 import { getRecord, insertRecord, listPage, queryTable, updateRecord } from '../database/index.js';
 import { publishChange } from '../live/index.js';
@@ -35,15 +34,25 @@ export const createSupplyTxn = async (context, body) => {
   return toTxnResponse(txn, await updateSupplyItem(context, item.id, { onHand, lastTxnId }));
 };
 
-/** A resend of `fields.id` returns the stored item. `openingStock` becomes its first receipt. */
+const assertSameItem = async (context, item, fields, openingStock) => {
+  const receipt = await queryTable(context, 'supplyTxns').where({ id: item.id }).first();
+  if (!isMatch(item, fields) || (receipt?.delta ?? 0) !== openingStock) {
+    throw new ApiError(409, 'item_already_saved', `Item ${item.id} exists with different values`);
+  }
+};
+
+/** A resend of `fields.id` returns the stored item. `openingStock` is a receipt with the item's id. */
 export const createSupplyItem = async (context, { openingStock, ...fields }) => {
   const storedItem =
     fields.id && (await queryTable(context, 'supplyItems').where({ id: fields.id }).first());
-  if (storedItem) return storedItem;
+  if (storedItem) {
+    await assertSameItem(context, storedItem, fields, openingStock ?? 0);
+    return storedItem;
+  }
 
   const { id } = await insertRecord(context, 'supplyItems', fields);
   if (openingStock) {
-    const receipt = { id: randomUUID(), reason: 'receive', delta: openingStock, at: context.now };
+    const receipt = { id, reason: 'receive', delta: openingStock, at: context.now };
     await createSupplyTxn(context, { ...receipt, itemId: id });
   }
   await publishChange(context, 'supply-items', [id]);

@@ -29,8 +29,7 @@ const listDoseReminders = (state, user, t) => {
   const isEnabled = user.notifyDoses && hasPermission(user, 'doses.record');
   if (!isEnabled || selectUnloadedMarResource(state)) return [];
   const isOnShift = at => selectOwnShifts(state).some(({ start, end }) => start <= at && at < end);
-  const dueDoses = selectUnrecordedDoses(state).filter(({ result }) => result === 'due');
-  return Object.entries(countBy(dueDoses, 'scheduledAt'))
+  return Object.entries(countBy(selectUnrecordedDoses(state), 'scheduledAt'))
     .filter(([at]) => !user.quietOffShift || isOnShift(at))
     .map(([at, count]) => ({
       id: `doses-${at}`,

@@ -18,7 +18,7 @@ export const toUnscheduledDose = (order, { doseId, date, time, scheduledAt }) =>
   missedAt: null,
 });
 
-export const getUnrecordedResult = ({ scheduledAt, missedAt }, resident, now) => {
+const getUnrecordedResult = ({ scheduledAt, missedAt }, resident, now) => {
   if (!missedAt) return 'withdrawn';
   if (findAwayPeriod(resident, scheduledAt)) return 'away';
   return now >= missedAt ? 'missed' : 'due';

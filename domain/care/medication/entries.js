@@ -40,15 +40,17 @@ export const buildEntry = ({ body, order, corrected, userId, timezone }) => {
   const { dose, route } = order.prn
     ? getTermsAt(seenOrder, recordedAt)
     : getScheduledTerms(seenOrder, body, timezone);
+  // Only a given dose states its own time. Any other correction has the time at which it was made.
+  const prnDoseAt = corrected && result !== 'given' ? corrected.scheduledAt : recordedAt;
 
   return {
     id,
     medOrderId: order.id,
     residentId: order.residentId,
     doseId: order.prn ? (corrected?.doseId ?? id) : getDoseId(order.id, date, time),
-    date: order.prn ? getLocalDate(recordedAt, timezone) : date,
+    date: order.prn ? getLocalDate(prnDoseAt, timezone) : date,
     time: order.prn ? null : time,
-    scheduledAt: order.prn ? recordedAt : resolveWallTime(date, time, timezone),
+    scheduledAt: order.prn ? prnDoseAt : resolveWallTime(date, time, timezone),
     // Correcting a given dose's time or note does not change what was given.
     dose: corrected?.result === 'given' ? corrected.dose : dose,
     route: corrected?.result === 'given' ? corrected.route : route,

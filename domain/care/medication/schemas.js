@@ -14,6 +14,7 @@ import {
   VERSION,
   WEEKDAY,
 } from '../../schemas.js';
+import { ALLERGIES } from '../schemas.js';
 
 export const DOSE_RESULTS = ['given', 'refused', 'held', 'missed'];
 
@@ -72,6 +73,7 @@ export const entrySchema = defineObject(
     date: allowNull(DATE),
     time: allowNull(TIME),
     allergyConfirmed: BOOLEAN,
+    confirmedAllergies: ALLERGIES,
     orderVersion: VERSION,
     explainedWarnings: defineSet(defineEnum(DOSE_WARNINGS), DOSE_WARNINGS.length),
   }

@@ -39,14 +39,19 @@ const differsFromOrder = (entry, order) => {
   return !isPrescribed || entry.dose !== terms.dose || entry.route !== terms.route;
 };
 
+// A dose may be held in advance. Any other early record is more likely on the wrong dose.
+const isEarlyEntry = ({ result, recordedAt, scheduledAt }) =>
+  ['given', 'refused', 'missed'].includes(result) &&
+  getElapsedMinutes(recordedAt, scheduledAt) > DOSE_WINDOW_MINUTES;
+
 /** What the author of `entry` must give a reason for. `orderEntries` are the order's entries. */
 export const listDoseWarnings = ({ entry, order, orderEntries }) => {
   const terms = getTermsAt(order, entry.recordedAt);
   return listTrueKeys({
     order_inactive: order.status === 'stopped' || (order.prn && !isWithinCourse(terms, entry.date)),
+    early: isEarlyEntry(entry),
     ...(entry.result === 'given' && {
       order_changed: differsFromOrder(entry, order),
-      early: getElapsedMinutes(entry.recordedAt, entry.scheduledAt) > DOSE_WINDOW_MINUTES,
       ...(order.prn && checkPrnLimits(entry, orderEntries, terms)),
     }),
   });

@@ -1,3 +1,5 @@
+import map from 'lodash/map.js';
+
 import {
   assertValidEntry,
   buildEntry,
@@ -38,6 +40,12 @@ const listNearbyEntries = (context, order, recordedAt) => {
     ]);
 };
 
+// A confirmation made offline does not cover an allergy that its author had not seen.
+const confirmsAllergies = (user, { allergyConfirmed, confirmedAllergies }, allergies) =>
+  allergyConfirmed &&
+  hasPermission(user, 'doses.review') &&
+  (!confirmedAllergies || allergies.every(allergy => confirmedAllergies.includes(allergy)));
+
 const insertEntry = async (context, body, { order, resident }) => {
   const { user, facility, now } = context;
   const corrected = body.correctsId && (await getRecord(context, 'marEntries', body.correctsId));
@@ -56,9 +64,9 @@ const insertEntry = async (context, body, { order, resident }) => {
 
   const { doseId, recordedAt } = fields;
   const current = await queryEntries(context).where({ doseId, status: 'current' }).first();
-  const hasAllergyMatch = findAllergyMatches(resident.allergies, order.drug).length > 0;
-  const isConfirmed =
-    hasAllergyMatch && body.allergyConfirmed && hasPermission(user, 'doses.review');
+  const matchedAllergies = map(findAllergyMatches(resident.allergies, order.drug), 'allergy');
+  const hasAllergyMatch = matchedAllergies.length > 0;
+  const isConfirmed = hasAllergyMatch && confirmsAllergies(user, body, matchedAllergies);
   const entry = {
     ...fields,
     status: getEntryStatus(fields, current),

@@ -49,7 +49,7 @@ const stopOrder = (context, order) =>
 /** Returns the columns that store the confirmation, or throws if a match is unconfirmed. */
 const confirmAllergies = ({ user, now }, resident, drug, isConfirmed) => {
   const matches = findAllergyMatches(resident.allergies, drug);
-  if (matches.length === 0) return {};
+  if (matches.length === 0) return { unconfirmedAllergies: [] };
   if (!isConfirmed) {
     const message =
       "drug matches one of the resident's allergies, and allergyConfirmed is not true";

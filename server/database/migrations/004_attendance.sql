@@ -61,6 +61,7 @@ create table timesheets (
   status text not null default 'draft' check (status in ('draft', 'submitted', 'approved', 'returned')),
   comment text,
   decided_by uuid,
+  unique (facility_id, id),
   foreign key (facility_id, user_id) references users (facility_id, id),
   foreign key (facility_id, decided_by) references users (facility_id, id),
   exclude using gist (user_id with =, tstzrange(start, "end") with &&)
@@ -77,3 +78,13 @@ from timesheets, lateral (
   from time_entries
   where user_id = timesheets.user_id and clock_in >= start and clock_in < "end"
 ) totals;
+
+-- The minutes that the latest export of a pay period listed for a timesheet.
+create table timesheet_exports (
+  facility_id uuid not null,
+  timesheet_id uuid not null,
+  period daterange not null,
+  minutes integer not null,
+  primary key (timesheet_id, period),
+  foreign key (facility_id, timesheet_id) references timesheets (facility_id, id)
+);

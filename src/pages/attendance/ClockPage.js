@@ -6,7 +6,7 @@ import { getLocalDate } from '../../../domain/index.js';
 import { useFormats, usePermission } from '../../hooks/index.js';
 import { SCREENS } from '../../routes.js';
 import { selectOpenEntry, selectOwnEntries } from '../../selectors/attendance/index.js';
-import { selectFacility, selectNow, selectToday } from '../../selectors/index.js';
+import { selectFacility, selectIsLoaded, selectNow, selectToday } from '../../selectors/index.js';
 import {
   Button,
   Card,
@@ -51,6 +51,8 @@ export const ClockPage = ({ navigation }) => {
   const now = useSelector(selectNow);
   const today = useSelector(selectToday);
   const openEntry = useSelector(selectOpenEntry);
+  const isLoaded = useSelector(state => selectIsLoaded(state, 'time-entries'));
+  const isStateKnown = isLoaded || Boolean(openEntry);
   const todaysEntries = useSelector(selectOwnEntries).filter(
     entry => getLocalDate(entry.clockOut ?? now, timezone) === today
   );
@@ -64,10 +66,12 @@ export const ClockPage = ({ navigation }) => {
   return (
     <Page title={t('clock.title')} subtitle={formatDate(today, 'long')}>
       <Card>
-        <Column gap="none">
-          <Text variant="display">{t(openEntry ? 'clock.stateIn' : 'clock.stateOut')}</Text>
-          {openEntry && <Text variant="caption">{describeOpenEntry(openEntry)}</Text>}
-        </Column>
+        {isStateKnown && (
+          <Column gap="none">
+            <Text variant="display">{t(openEntry ? 'clock.stateIn' : 'clock.stateOut')}</Text>
+            {openEntry && <Text variant="caption">{describeOpenEntry(openEntry)}</Text>}
+          </Column>
+        )}
         <PunchButton />
         <AlternativePunchButton entry={openEntry} />
         {locationEnabled && <Text variant="caption">{t('clock.locationNote')}</Text>}

@@ -87,7 +87,7 @@ export const FlaggedEntriesPage = ({ navigation }) => {
         onChange={setTab}
       />
       <Text variant="caption">{t(`flagged.hint.${tab}`)}</Text>
-      <ResourceLoadState resource="time-entries">
+      <ResourceLoadState resource={tab === 'entries' ? 'time-entries' : 'punches'}>
         {tab === 'entries' ? (
           <EntryTable scroll showsName title={t('entry.person')} entries={entries} empty={empty} />
         ) : (

@@ -10,7 +10,7 @@ import {
   useToast,
 } from '../../hooks/index.js';
 import { selectTimeEntries } from '../../selectors/attendance/index.js';
-import { Button, Card, EmptyState, Page, Text } from '../../widgets/index.js';
+import { Button, Card, EmptyState, LoadState, Page, Text } from '../../widgets/index.js';
 import { EntryHistory } from './EntryHistory.js';
 import { EntrySummary } from './EntryTable.js';
 import { TimeEntryForm } from './TimeEntryForm.js';
@@ -45,7 +45,7 @@ export const TimeEntryFormPage = ({ navigation, route }) => {
   const canReview = usePermission('timesheets.review');
   const { entryId, initialValues } = route.params ?? {};
   const entry = useSelector(selectTimeEntries).find(({ id }) => id === entryId);
-  useRecordQuery('time-entries', entryId ? { ids: entryId } : null);
+  const loadState = useRecordQuery('time-entries', entryId ? { ids: entryId } : null);
 
   const handleSuccess = () => {
     showToast(t('common.saved'));
@@ -56,7 +56,9 @@ export const TimeEntryFormPage = ({ navigation, route }) => {
     return (
       <Page title={t(entryId ? 'entry.title' : 'entry.add')}>
         {entryId ? (
-          <EmptyState icon="clock" title={t('errors.not_found')} />
+          <LoadState {...loadState}>
+            <EmptyState icon="clock" title={t('errors.not_found')} />
+          </LoadState>
         ) : (
           <TimeEntryForm initialValues={initialValues} onSuccess={handleSuccess} />
         )}

@@ -5,8 +5,22 @@ import { getPayPeriod, isInTimesheet, sumEntryMinutes } from '../../../domain/at
 import { getLocalDate } from '../../../domain/index.js';
 import { useFormats, useRecord, useRecordQuery } from '../../hooks/index.js';
 import { selectTimeEntries } from '../../selectors/attendance/index.js';
-import { selectCurrentUser, selectFacility, selectToday } from '../../selectors/index.js';
-import { Banner, Card, Column, EmptyState, LoadState, Row, Text } from '../../widgets/index.js';
+import {
+  selectCurrentUser,
+  selectFacility,
+  selectIsLoaded,
+  selectToday,
+} from '../../selectors/index.js';
+import {
+  Banner,
+  Card,
+  Column,
+  EmptyState,
+  LoadState,
+  ResourceLoadState,
+  Row,
+  Text,
+} from '../../widgets/index.js';
 import { EntryTable } from './EntryTable.js';
 import { TimesheetActions } from './TimesheetActions.js';
 import { TimesheetStatusTag } from './TimesheetTable.js';
@@ -31,7 +45,10 @@ export const TimesheetDetail = ({ timesheet }) => {
   const { entries, ...loadState } = useTimesheetEntries(timesheet);
   const { periodStart, periodEnd, status, comment, decidedBy } = timesheet;
   const decider = useRecord('users', decidedBy);
+  const isLoaded = useSelector(state => selectIsLoaded(state, 'time-entries'));
   const totalMinutes = sumEntryMinutes(entries);
+
+  if (!isLoaded) return <ResourceLoadState resource="time-entries" />;
 
   return (
     <LoadState {...loadState}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRecord, useRecordQuery } from '../../hooks/index.js';
-import { EmptyState, Page } from '../../widgets/index.js';
+import { EmptyState, LoadState, Page } from '../../widgets/index.js';
 import { TimesheetDetail } from './TimesheetDetail.js';
 
 /** The route's `timesheetId`. */
@@ -10,14 +10,16 @@ export const TimesheetPage = ({ route }) => {
   const { timesheetId } = route.params;
   const timesheet = useRecord('timesheets', timesheetId);
   const owner = useRecord('users', timesheet?.userId);
-  useRecordQuery('timesheets', { ids: timesheetId });
+  const loadState = useRecordQuery('timesheets', { ids: timesheetId });
 
   return (
     <Page title={t('timesheets.single')} subtitle={owner?.name}>
       {timesheet ? (
         <TimesheetDetail timesheet={timesheet} />
       ) : (
-        <EmptyState icon="file-clock" title={t('errors.not_found')} />
+        <LoadState {...loadState}>
+          <EmptyState icon="file-clock" title={t('errors.not_found')} />
+        </LoadState>
       )}
     </Page>
   );

@@ -1,13 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
-import mapValues from 'lodash/mapValues.js';
+import map from 'lodash/map.js';
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 
 import { getInterventionStatus, getPeriodStarts } from '../../../domain/care/index.js';
 import { selectQueuedWork } from '../queue.js';
-import { selectRecords } from '../records.js';
+import { selectIsLoaded, selectRecords } from '../records.js';
 import { selectOwnShifts } from '../scheduling/index.js';
 import { selectNow, selectTimezone } from '../session.js';
 
@@ -51,16 +51,28 @@ const selectInterventionGroups = createSelector(
   }
 );
 
-/** Each plan's interventions in order, with their `latestLog` and `status`. */
-export const selectInterventionsByPlanId = createSelector(
-  [selectInterventionGroups, selectLatestLogs, selectNow, selectTimezone, selectOwnShifts],
-  (groups, latestLogs, now, timezone, ownShifts) => {
-    const periodStarts = getPeriodStarts(now, timezone, ownShifts);
-    const addStatus = intervention => {
+const selectPeriodStarts = createSelector(
+  [selectNow, selectTimezone, selectOwnShifts],
+  getPeriodStarts
+);
+
+/** A plan's interventions in order, with their `latestLog` and `status`. */
+export const selectPlanInterventions = createSelector(
+  [
+    (state, carePlanId) => selectInterventionGroups(state)[carePlanId],
+    selectLatestLogs,
+    state => selectPeriodStarts(state),
+  ],
+  (interventions, latestLogs, periodStarts) =>
+    map(interventions, intervention => {
       const latestLog = latestLogs[intervention.id];
       const status = getInterventionStatus(intervention, latestLog, periodStarts);
       return { ...intervention, latestLog, status };
-    };
-    return mapValues(groups, interventions => interventions.map(addStatus));
-  }
+    })
 );
+
+/** A table that care plans still lack. Without the logs, care that was done would show as due. */
+export const selectUnloadedPlanResource = state =>
+  ['residents', 'care-plans', 'interventions', 'intervention-logs'].find(
+    resource => !selectIsLoaded(state, resource)
+  );

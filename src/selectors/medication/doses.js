@@ -1,17 +1,18 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy.js';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy.js';
 
+import { findAwayPeriod } from '../../../domain/care/index.js';
 import {
   canRecordDoses,
-  getUnrecordedResult,
-  isUpcomingDose,
+  DOSE_WINDOW_MINUTES,
   listScheduledDoses,
 } from '../../../domain/care/medication/index.js';
 import { addDays, addMinutes, hasPermission, listDates } from '../../../domain/index.js';
 import { selectResidentsById } from '../care/index.js';
 import { selectIsLoaded } from '../records.js';
 import { selectCurrentUser, selectNow, selectTimezone, selectToday } from '../session.js';
-import { selectEntriesByDoseId } from './entries.js';
+import { selectRecordedDoseIds } from './entries.js';
 import { selectOrders } from './orders.js';
 
 const MISSED_LIST_MINUTES = 24 * 60;
@@ -20,42 +21,54 @@ const MISSED_LIST_MINUTES = 24 * 60;
 export const selectUnloadedMarResource = state =>
   ['residents', 'med-orders', 'mar-entries'].find(resource => !selectIsLoaded(state, resource));
 
-const selectNearbyDoses = createSelector(
-  [selectOrders, selectToday, selectTimezone],
-  (orders, today, timezone) =>
-    listDates(addDays(today, -1), addDays(today, 1)).flatMap(date =>
-      orders.flatMap(order => listScheduledDoses(order, date, timezone))
-    )
+// Cached for each order and resident, so that a change to one recomputes only its own doses.
+const listNearbyDoses = weakMapMemoize((order, resident, dates, timezone) =>
+  dates
+    .flatMap(date => listScheduledDoses(order, date, timezone))
+    .filter(({ scheduledAt }) => !findAwayPeriod(resident, scheduledAt))
+    .map(dose => ({ ...dose, resident }))
 );
 
-// Care staff get only the orders that name them. This is not recomputed for each record or minute.
+const selectNearbyDates = createSelector([selectToday], today =>
+  listDates(addDays(today, -1), addDays(today, 1))
+);
+
+// Care staff get only the orders that name them.
 const selectOwnDoses = createSelector(
-  [selectNearbyDoses, selectResidentsById, selectCurrentUser],
-  (doses, residentsById, user) => {
+  [selectOrders, selectResidentsById, selectCurrentUser, selectNearbyDates, selectTimezone],
+  (orders, residentsById, user, dates, timezone) => {
     const isReader = !hasPermission(user, 'doses.record');
-    const ownDoses = doses
-      .filter(({ order }) => isReader || canRecordDoses(user, order))
-      .map(dose => ({ ...dose, resident: residentsById[dose.order.residentId] }))
-      .filter(({ resident }) => resident?.status === 'active');
-    return sortBy(ownDoses, 'scheduledAt', 'resident.name', 'resident.id', 'order.drug');
+    const getResident = order => residentsById[order.residentId];
+    const ownOrders = orders.filter(
+      order => getResident(order)?.status === 'active' && (isReader || canRecordDoses(user, order))
+    );
+    const sortedOrders = sortBy(ownOrders, [
+      order => getResident(order).name,
+      'residentId',
+      'drug',
+    ]);
+    return sortBy(
+      sortedOrders.flatMap(order => listNearbyDoses(order, getResident(order), dates, timezone)),
+      'scheduledAt'
+    );
   }
 );
 
-/** The doses with no record from yesterday to tomorrow, by time and resident. */
+/** The doses from yesterday to tomorrow that have no record and are not away, by time and resident. */
 export const selectUnrecordedDoses = createSelector(
-  [selectOwnDoses, selectEntriesByDoseId, selectNow],
-  (doses, entriesByDoseId, now) =>
-    doses
-      .filter(({ id }) => !entriesByDoseId[id]?.some(({ status }) => status === 'current'))
-      .map(dose => ({ ...dose, result: getUnrecordedResult(dose, dose.resident, now) }))
+  [selectOwnDoses, selectRecordedDoseIds],
+  (doses, recordedIds) => doses.filter(({ id }) => !recordedIds.has(id))
 );
 
 /** The unrecorded doses that are `due` now, were `missed` in the last 24 hours, or are `upcoming`. */
 export const selectDoseRound = createSelector([selectUnrecordedDoses, selectNow], (doses, now) => {
-  const missedSince = addMinutes(now, -MISSED_LIST_MINUTES);
+  const findIndexAfter = minutes =>
+    sortedLastIndexBy(doses, { scheduledAt: addMinutes(now, minutes) }, 'scheduledAt');
+  const dueIndex = findIndexAfter(-DOSE_WINDOW_MINUTES);
+  const upcomingIndex = findIndexAfter(DOSE_WINDOW_MINUTES);
   return {
-    due: doses.filter(dose => dose.result === 'due' && !isUpcomingDose(dose, now)),
-    missed: doses.filter(dose => dose.result === 'missed' && dose.scheduledAt > missedSince),
-    upcoming: doses.filter(dose => isUpcomingDose(dose, now)),
+    missed: doses.slice(findIndexAfter(-MISSED_LIST_MINUTES), dueIndex),
+    due: doses.slice(dueIndex, upcomingIndex),
+    upcoming: doses.slice(upcomingIndex),
   };
 });

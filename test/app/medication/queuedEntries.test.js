@@ -2,7 +2,11 @@ import map from 'lodash/map.js';
 
 import { enqueueWork } from '../../../src/actions/index.js';
 import { clockOffsetMeasured, recordsWritten } from '../../../src/reducers/index.js';
-import { selectDoseRound, selectResidentEntries } from '../../../src/selectors/medication/index.js';
+import {
+  selectDoseRound,
+  selectLastGivenEntries,
+  selectResidentEntries,
+} from '../../../src/selectors/medication/index.js';
 import { MONDAY, toLondonInstant, TUESDAY } from '../../server/medication/support.js';
 import { createMemoryServer, startApp } from '../support/app.js';
 import { addResidentWithOrder } from './support.js';
@@ -25,6 +29,14 @@ const startOffline = async times => {
   return {
     dispatch,
     queueEntry,
+    order,
+    resident,
+    addOrder: fields => {
+      const record = server.database.saveRecord('med-orders', fields);
+      dispatch(recordsWritten({ resource: 'med-orders', records: [record] }));
+      return record;
+    },
+    getLastGiven: () => selectLastGivenEntries(getState(), order),
     listEntries: () => selectResidentEntries(getState(), resident.id),
     listRoundTimes: name => map(selectDoseRound(getState())[name], 'time'),
   };
@@ -60,4 +72,23 @@ test('an entry that is both stored and still queued is listed once', async () =>
   const stored = { ...app.listEntries()[0], seq: 1, isUnsent: undefined };
   app.dispatch(recordsWritten({ resource: 'mar-entries', records: [stored] }));
   expect(app.listEntries()).toEqual([stored]);
+});
+
+test('a dose during an away period is in no part of the round', async () => {
+  const app = await startOffline(['23:00', '23:30']);
+  const awayPeriods = [{ from: toLondonInstant('22:00'), until: toLondonInstant('23:30') }];
+  const records = [{ ...app.resident, awayPeriods }];
+  app.dispatch(recordsWritten({ resource: 'residents', records }));
+  expect([app.listRoundTimes('missed'), app.listRoundTimes('due')]).toEqual([[], ['23:30']]);
+});
+
+test.each([
+  ['amlodipine', 'first'],
+  ['Norvasc 5 mg', 'first'],
+  ['Diltiazem', undefined],
+])('a dose of %s on another order counts only if it is the same drug', async (drug, expectedId) => {
+  const app = await startOffline([]);
+  const { id: medOrderId } = app.addOrder({ ...app.order, id: 'stopped', drug, status: 'stopped' });
+  await app.queueEntry({ id: 'first', medOrderId });
+  expect(app.getLastGiven().otherOrderEntry?.id).toBe(expectedId);
 });

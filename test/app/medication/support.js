@@ -7,6 +7,8 @@ export const addResidentWithOrder = ({ database }, times) => {
   const terms = toTerms({ dose: '5 mg', route: 'Oral', times, startDate: MONDAY });
   const resident = database.saveRecord('residents', {
     name: 'Margaret Ellis',
+    room: '12',
+    dob: '1938-03-01',
     status: 'active',
     allergies: [],
     awayPeriods: [],
@@ -20,6 +22,7 @@ export const addResidentWithOrder = ({ database }, times) => {
     version: 1,
     versions: [{ ...terms, version: 1, effectiveAt: createdAt }],
     delegateIds: [],
+    unconfirmedAllergies: [],
     createdAt,
   });
   return { resident, order };

@@ -41,6 +41,14 @@ test('a manual entry that is sent twice counts once', async () => {
   assert.equal((await getTimesheet(carer)).totalMinutes, 240);
 });
 
+test('a resent manual entry stores the times corrected since the first attempt', async () => {
+  const carer = await addUser('care_staff');
+  const id = randomUUID();
+  await addEntry(manager, carer, '10-04 08:00', '10-04 12:00', id);
+  await addEntry(manager, carer, '10-04 08:00', '10-04 13:00', id);
+  assert.equal((await getTimesheet(carer)).totalMinutes, 300);
+});
+
 for (const [code, inWallTime, outWallTime] of [
   ['entry_overlap', '10-04 16:00', '10-04 20:00'],
   ['entry_reversed', '10-05 16:00', '10-05 08:00'],

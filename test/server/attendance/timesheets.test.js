@@ -167,6 +167,25 @@ test('a new pay period and time zone leave an approved timesheet unchanged', asy
   assert.deepEqual(await admin.get(`/timesheets/${approved.id}`), approved);
 });
 
+const exportApprovedShift = async () => {
+  const { admin } = await server.createFacility(PAY_SETTINGS);
+  await recordEntry(admin, '10-04 08:00', '10-04 16:30');
+  await approveTimesheet(admin, admin);
+  return { admin, rows: await exportRows(admin) };
+};
+
+test('a second export of a period has the same rows', async () => {
+  const { admin, rows } = await exportApprovedShift();
+  assert.deepEqual(await exportRows(admin), rows);
+});
+
+test("exported hours are not payable again in a new pay period's export", async () => {
+  const { admin } = await exportApprovedShift();
+  await admin.patch('/facility', { payPeriod: 'monthly', payPeriodAnchor: '2027-10-01' });
+  const [row] = await exportRows(admin);
+  assert.deepEqual([row.Minutes, row.Hours, row['Minutes exported before']], ['0', '0.00', '510']);
+});
+
 test('the exports count every entry once after any changes of pay period and time zone', async () => {
   const dates = listDates('2027-10-02', '2027-10-20');
   const changes = fc.record({
@@ -187,20 +206,23 @@ test('the exports count every entry once after any changes of pay period and tim
       await recordEntry(admin, `${day} 00:30`, `${day} 01:30`);
       await recordEntry(admin, `${day} 22:30`, `${day} 23:30`);
     }
+    // Payroll keeps the latest export of each period.
+    const rowsByPeriod = {};
+    const exportPeriod = async date => {
+      const { from, to } = getPayPeriod(await admin.get('/facility'), date);
+      await approveDrafts(admin, date);
+      rowsByPeriod[`${from} ${to}`] = await exportRows(admin, date);
+    };
     for (const settings of settingsList) {
-      await approveDrafts(admin, settings.payPeriodAnchor);
+      await exportPeriod(settings.payPeriodAnchor);
       await admin.patch('/facility', settings);
     }
     const periodStarts = listDates('2027-09-01', dates.at(-1)).map(
       date => getPayPeriod(settingsList.at(-1), date).from
     );
-    const rows = [];
-    for (const from of uniq(periodStarts)) {
-      await approveDrafts(admin, from);
-      rows.push(...(await exportRows(admin, from)));
-    }
+    for (const from of uniq(periodStarts)) await exportPeriod(from);
     assert.equal(
-      sumBy(rows, row => Number(row.Minutes)),
+      sumBy(Object.values(rowsByPeriod).flat(), row => Number(row.Minutes)),
       600
     );
   });

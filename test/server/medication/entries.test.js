@@ -5,7 +5,7 @@ import { after, beforeEach, test } from 'node:test';
 import map from 'lodash/map.js';
 
 import { startTestServer } from '../../support/server.js';
-import { createWard, toLondonInstant, TUESDAY } from './support.js';
+import { createWard, MONDAY, toLondonInstant, TUESDAY } from './support.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -170,4 +170,27 @@ test('a record and its correction are audited', async () => {
     items.map(event => `${event.action} ${event.after.result}`),
     ['correct held', 'create given']
   );
+});
+
+test('a PRN dose corrected to refused on the next day keeps its date and time', async () => {
+  order = await ward.addOrder({ prn: true });
+  const entry = await ward.recordDose(order);
+  ward.setClock('08:00', TUESDAY);
+  const { date, scheduledAt } = await correctEntry(entry, { result: 'refused' });
+  assert.deepEqual([date, scheduledAt], [entry.date, entry.scheduledAt]);
+});
+
+test('a given dose stays given when the time zone changes', async () => {
+  await ward.recordDose(order);
+  await ward.admin.patch('/facility', { timezone: 'America/New_York' });
+  assert.deepEqual(await ward.listResults(), ['09:00 given']);
+});
+
+test('readmission restarts no order and adds no missed dose', async () => {
+  await ward.recordDose(order);
+  await ward.changeResident({ status: 'discharged' });
+  ward.setClock('12:00', TUESDAY);
+  await ward.changeResident({ status: 'active' });
+  const results = await Promise.all([MONDAY, TUESDAY, '2027-10-06'].map(ward.listResults));
+  assert.deepEqual(results, [['09:00 given'], [], []]);
 });

@@ -56,6 +56,21 @@ test("a nurse's allergy confirmation is stored with the dose", async () => {
   assert.deepEqual([entry.allergyConfirmedBy, entry.flags], [ward.nurse.id, []]);
 });
 
+test('a confirmation does not cover an allergy that its author had not seen', async () => {
+  await ward.changeResident({ allergies: ['Keflex', 'Amoxicillin'] });
+  const confirmation = { allergyConfirmed: true, confirmedAllergies: ['Keflex'] };
+  assert.deepEqual(await recordForFlags(order, confirmation), ['allergy']);
+});
+
+test("tomorrow's dose recorded as missed with no reason is flagged", async () => {
+  assert.deepEqual(await recordForFlags(order, { date: TUESDAY, result: 'missed' }), ['early']);
+});
+
+test("tomorrow's dose can be held with no flag", async () => {
+  const fields = { date: TUESDAY, result: 'held', note: 'Fasting', explainedWarnings: [] };
+  assert.deepEqual(await recordForFlags(order, fields), []);
+});
+
 test('care staff cannot confirm an allergy warning', async () => {
   await ward.changeResident({ allergies: ['PCN'] });
   assert.deepEqual(await recordForFlags(order, { allergyConfirmed: true }, carer), ['allergy']);

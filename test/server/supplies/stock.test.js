@@ -52,6 +52,15 @@ test('opening stock is one receipt, even when the item is sent twice', async () 
   );
 });
 
+for (const change of [{ name: 'Aprons' }, { openingStock: 20 }]) {
+  test(`a resent item with ${JSON.stringify(change)} is not reported as saved`, async () => {
+    const body = { ...GLOVES, id: randomUUID(), openingStock: 12 };
+    await manager.post('/supply-items', body);
+    const resend = manager.post('/supply-items', { ...body, ...change });
+    await assert.rejects(resend, { status: 409, code: 'item_already_saved' });
+  });
+}
+
 test('an item becomes low at its reorder level', async () => {
   const item = await createItem(11);
   await postTxn(carer, item, -1);

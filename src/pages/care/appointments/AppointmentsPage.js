@@ -6,7 +6,7 @@ import { addDays, getInstantRange } from '../../../../domain/index.js';
 import { usePermission, useRecordQuery } from '../../../hooks/index.js';
 import { selectAppointments, selectResidentsById } from '../../../selectors/care/index.js';
 import { selectTimezone, selectToday } from '../../../selectors/index.js';
-import { Page, SegmentedControl } from '../../../widgets/index.js';
+import { Page, ResourceLoadState, SegmentedControl } from '../../../widgets/index.js';
 import { useDischargedResidents } from '../useDischargedResidents.js';
 import { AddAppointmentButton } from './AddAppointmentButton.js';
 import { AppointmentTable } from './AppointmentTable.js';
@@ -48,7 +48,14 @@ export const AppointmentsPage = () => {
         value={period}
         onChange={setPeriod}
       />
-      <AppointmentTable scroll loadState={loadState} rows={rows} getDetail={describeAppointment} />
+      <ResourceLoadState resource="residents">
+        <AppointmentTable
+          scroll
+          loadState={loadState}
+          rows={rows}
+          getDetail={describeAppointment}
+        />
+      </ResourceLoadState>
     </Page>
   );
 };

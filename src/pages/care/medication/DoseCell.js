@@ -12,14 +12,15 @@ export const DoseCell = ({ dose, rowAmount, onPress }) => {
   const { t } = useTranslation();
   const { formatTime } = useFormats();
   const { label, tone } = useMarText().getDoseTag(dose);
-  const { color, backgroundColor } = TONES[tone];
+  const isFlagged = dose.entries.some(needsReview);
+  const { color, backgroundColor } = TONES[isFlagged ? 'danger' : tone];
   const time = dose.time ?? formatTime(dose.scheduledAt);
   const amount = (dose.entry ?? dose.terms).dose;
   const lines = [
     label,
     amount !== rowAmount && amount,
     dose.entries.some(entry => entry.isUnsent) && t('mar.unsent'),
-    dose.entries.some(needsReview) && t('mar.toReview'),
+    isFlagged && t('mar.toReview'),
   ].filter(Boolean);
 
   return (

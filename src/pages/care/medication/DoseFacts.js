@@ -1,11 +1,9 @@
-import maxBy from 'lodash/maxBy.js';
-import min from 'lodash/min.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { isGivenEntry } from '../../../../domain/care/medication/index.js';
 import { selectCurrentUser } from '../../../selectors/index.js';
+import { selectLastGivenEntries } from '../../../selectors/medication/index.js';
 import { Card, Column, Row, Tag, Text } from '../../../widgets/index.js';
 import { joinDetails, useMarText } from './useMarText.js';
 
@@ -26,14 +24,10 @@ export const DoseFacts = ({ dose, isSigning }) => {
   const { t } = useTranslation();
   const { describeInstant, describeSchedule, getDoseTag, getUserName } = useMarText();
   const user = useSelector(selectCurrentUser);
-  const { order, terms, scheduledAt, orderEntries } = dose;
-  // An entry with a time in the future must not hide the doses that were given after it arrived.
-  const lastGiven = maxBy(orderEntries.filter(isGivenEntry), ({ recordedAt, receivedAt }) =>
-    min([recordedAt, receivedAt])
-  );
-  const lastGivenText = lastGiven
-    ? joinDetails(describeInstant(lastGiven.recordedAt), getUserName(lastGiven.userId))
-    : t('mar.neverGiven');
+  const { order, terms, scheduledAt } = dose;
+  const { lastGiven, otherOrderEntry } = useSelector(state => selectLastGivenEntries(state, order));
+  const describeEntry = ({ recordedAt, userId }) =>
+    joinDetails(describeInstant(recordedAt), getUserName(userId));
 
   return (
     <Card>
@@ -48,7 +42,20 @@ export const DoseFacts = ({ dose, isSigning }) => {
       {Boolean(terms.instructions) && (
         <Fact label={t('orders.instructions')} value={terms.instructions} />
       )}
-      <Fact label={t('mar.lastGiven')} value={lastGivenText} />
+      <Fact
+        label={t('mar.lastGiven')}
+        value={lastGiven ? describeEntry(lastGiven) : t('mar.neverGiven')}
+      />
+      {otherOrderEntry && (
+        <Fact
+          label={t('mar.givenOnOtherOrder')}
+          value={joinDetails(
+            otherOrderEntry.drug,
+            otherOrderEntry.dose,
+            describeEntry(otherOrderEntry)
+          )}
+        />
+      )}
       {isSigning && <Fact label={t('mar.signingAs')} value={user.name} />}
     </Card>
   );

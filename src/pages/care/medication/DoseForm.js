@@ -78,6 +78,7 @@ export const DoseForm = ({ dose, recorder, initialFields, onSaved }) => {
       ...(isFutureTime(entryFields.recordedAt, recorder.readNow()) && {
         time: t('mar.futureTime'),
       }),
+      result: isGiven(values) && !recorder.canGive && t('mar.allergyNeedsNurse'),
       note: needsNote(entryFields) && !values.note && t('errors.dose_note_required'),
     };
   };

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { toastHidden } from '../../../reducers/index.js';
-import { Banner, Button, Sheet } from '../../../widgets/index.js';
+import { Banner, Sheet } from '../../../widgets/index.js';
 import { ResidentSummary } from '../ResidentSummary.js';
 import { DoseFacts } from './DoseFacts.js';
 import { DoseForm } from './DoseForm.js';
 import { DoseWarnings } from './DoseWarnings.js';
 import { EntryCard } from './EntryCard.js';
 import { ResultButtons } from './ResultButtons.js';
-import { StaleMarBanner } from './StaleMarBanner.js';
+import { StaleRecordsBanner } from '../StaleRecordsBanner.js';
 import { useDoseRecorder } from './useDoseRecorder.js';
 import { useLiveDose } from './useLiveDose.js';
 import { joinDetails } from './useMarText.js';
@@ -69,19 +69,21 @@ export const DoseSheet = ({ openedDose, onClose }) => {
           message={recorder.allergyText}
         />
       )}
-      <StaleMarBanner />
+      <StaleRecordsBanner />
       {showsButtons && (
         <DoseWarnings dose={dose} warnings={recorder.listWarnings({ result: 'given' })} />
       )}
       <DoseFacts dose={dose} isSigning={recorder.canRecord} />
       {entries.map(each => (
-        <EntryCard key={each.id} entry={each} isCorrecting={Boolean(formFields)} />
+        <EntryCard
+          key={each.id}
+          entry={each}
+          isCorrecting={Boolean(formFields)}
+          onCorrect={each === entry && recorder.canCorrect(entry) ? openCorrection : null}
+        />
       ))}
       {formFields && (
         <DoseForm dose={dose} recorder={recorder} initialFields={formFields} onSaved={onClose} />
-      )}
-      {!formFields && entry && recorder.canCorrect(entry) && (
-        <Button icon="pencil" label={t('mar.correct')} onPress={openCorrection} />
       )}
       {isUnrecorded && !recorder.canRecord && <Banner tone="neutral" message={t('mar.readOnly')} />}
     </Sheet>

@@ -19,7 +19,7 @@ import {
 import { useDepartmentFilter } from '../useDepartmentFilter.js';
 import { DoseSheet } from './DoseSheet.js';
 import { ReviewTable } from './ReviewTable.js';
-import { StaleMarBanner } from './StaleMarBanner.js';
+import { StaleRecordsBanner } from '../StaleRecordsBanner.js';
 import { joinDetails, useMarText } from './useMarText.js';
 
 /** The medication round across residents. */
@@ -80,7 +80,7 @@ export const DueDosesPage = () => {
 
   return (
     <Page title={t('mar.dosesDue')} scroll={false}>
-      <StaleMarBanner />
+      <StaleRecordsBanner />
       <SegmentedControl options={tabs.filter(Boolean)} value={tab} onChange={setTab} />
       {tab === 'review' ? (
         <ReviewTable onDosePress={setOpenDose} />

@@ -10,8 +10,8 @@ import { usePermission } from '../../../hooks/index.js';
 import { Button, Card, Column, Form, Row, Tag, Text } from '../../../widgets/index.js';
 import { joinDetails, useMarText } from './useMarText.js';
 
-/** One record of a dose. A nurse resolves its flags here. */
-export const EntryCard = ({ entry, isCorrecting }) => {
+/** One record of a dose. A nurse resolves its flags here. Only the current one has `onCorrect`. */
+export const EntryCard = ({ entry, isCorrecting, onCorrect }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { describeInstant, getUserName } = useMarText();
@@ -56,6 +56,9 @@ export const EntryCard = ({ entry, isCorrecting }) => {
       )}
       {canResolve && !isResolving && !isCorrecting && (
         <Button icon="flag" label={t('mar.review')} onPress={() => setIsResolving(true)} />
+      )}
+      {onCorrect && !isCorrecting && (
+        <Button icon="pencil" label={t('mar.correct')} onPress={onCorrect} />
       )}
       {canResolve && isResolving && (
         <Form

@@ -24,7 +24,7 @@ import {
 } from '../../../widgets/index.js';
 import { DoseSheet } from './DoseSheet.js';
 import { OrderRow } from './OrderRow.js';
-import { StaleMarBanner } from './StaleMarBanner.js';
+import { StaleRecordsBanner } from '../StaleRecordsBanner.js';
 import { joinDetails } from './useMarText.js';
 
 /** Fetches the orders and entries of a date that is older than the working set. */
@@ -86,7 +86,7 @@ export const MarTab = ({ resident }) => {
 
   return (
     <>
-      <StaleMarBanner />
+      <StaleRecordsBanner />
       <PeriodPager
         label={joinDetails(date === today && t('common.today'), formatDate(date, 'long'))}
         previousLabel={t('mar.previousDay')}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import map from 'lodash/map.js';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 
@@ -32,7 +33,9 @@ export const useDoseRecorder = ({ order, resident, date, time, entries, orderEnt
   const [id] = useState(generateId);
 
   const { drug } = order;
-  const allergyText = describeMatches(findAllergyMatches(resident.allergies, drug), drug);
+  const { allergies } = resident;
+  const matches = useMemo(() => findAllergyMatches(allergies, drug), [allergies, drug]);
+  const allergyText = describeMatches(matches, drug);
   const canRecord = canRecordDoses(user, order);
   const readNow = () => readClock(getState());
 
@@ -67,7 +70,12 @@ export const useDoseRecorder = ({ order, resident, date, time, entries, orderEnt
       enqueueWork({
         resource: 'mar-entries',
         path: '/mar-entries',
-        body: { ...body, explainedWarnings: warnings, allergyConfirmed: needsConfirmation },
+        body: {
+          ...body,
+          explainedWarnings: warnings,
+          allergyConfirmed: needsConfirmation,
+          confirmedAllergies: map(matches, 'allergy'),
+        },
         dependencyKey: entry.doseId,
         label: { key: `mar.queued.${body.result}`, values: { drug, name: resident.name } },
       })

@@ -3,19 +3,11 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { findAwayPeriod, getLogStatus, isReviewDue } from '../../../../domain/care/index.js';
+import { SPACING } from '../../../globalStyles/index.js';
 import { useFormats, usePermission, useRecordQuery } from '../../../hooks/index.js';
-import { selectInterventionsByPlanId } from '../../../selectors/care/index.js';
+import { selectPlanInterventions } from '../../../selectors/care/index.js';
 import { selectNow, selectToday } from '../../../selectors/index.js';
-import {
-  Card,
-  Column,
-  ListRow,
-  LoadState,
-  ResourceLoadState,
-  Row,
-  Tag,
-  Text,
-} from '../../../widgets/index.js';
+import { Card, Column, ListRow, LoadState, Row, Tag, Text } from '../../../widgets/index.js';
 import { CarePlanActions } from './CarePlanActions.js';
 import { InterventionTags } from './InterventionTags.js';
 
@@ -37,7 +29,9 @@ const PlanOverview = ({ plan }) => {
       </Row>
       {plan.goals.length > 0 && (
         <>
-          <Text variant="label">{t('carePlans.goals')}</Text>
+          <Text variant="label" style={styles.goalsLabel}>
+            {t('carePlans.goals')}
+          </Text>
           <Text>{plan.goals.map(goal => `• ${goal}`).join('\n')}</Text>
         </>
       )}
@@ -53,7 +47,7 @@ export const CarePlanCard = ({ resident, plan, onLog }) => {
   const canLog = usePermission('interventions.log') && isActive;
   const awayPeriod = useSelector(state => findAwayPeriod(resident, selectNow(state)));
   const loadState = useRecordQuery('interventions', isActive ? null : { carePlanId: plan.id });
-  const interventions = useSelector(selectInterventionsByPlanId)[plan.id] ?? [];
+  const interventions = useSelector(state => selectPlanInterventions(state, plan.id));
 
   const renderIntervention = (intervention, index) => {
     const { id, text, frequency, latestLog } = intervention;
@@ -78,9 +72,7 @@ export const CarePlanCard = ({ resident, plan, onLog }) => {
   return (
     <Card padded={false}>
       <PlanOverview plan={plan} />
-      <ResourceLoadState resource="interventions">
-        <LoadState {...loadState}>{interventions.map(renderIntervention)}</LoadState>
-      </ResourceLoadState>
+      <LoadState {...loadState}>{interventions.map(renderIntervention)}</LoadState>
       <CarePlanActions resident={resident} plan={plan} />
     </Card>
   );
@@ -88,4 +80,5 @@ export const CarePlanCard = ({ resident, plan, onLog }) => {
 
 const styles = StyleSheet.create({
   overview: { padding: 14 },
+  goalsLabel: { marginTop: SPACING.xs },
 });

@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useFormats, usePermission, useRecordQuery } from '../../../hooks/index.js';
+import { usePermission, useRecordQuery } from '../../../hooks/index.js';
 import { SCREENS } from '../../../routes.js';
-import { selectCarePlansByStatus } from '../../../selectors/care/index.js';
-import { selectIsOffline, selectLastSyncedAt } from '../../../selectors/index.js';
 import {
-  Banner,
+  selectCarePlansByStatus,
+  selectUnloadedPlanResource,
+} from '../../../selectors/care/index.js';
+import {
   Button,
   Card,
   EmptyState,
@@ -16,6 +17,7 @@ import {
   ResourceLoadState,
   Text,
 } from '../../../widgets/index.js';
+import { StaleRecordsBanner } from '../StaleRecordsBanner.js';
 import { CarePlanCard } from './CarePlanCard.js';
 import { InterventionSheet } from './InterventionSheet.js';
 
@@ -45,24 +47,19 @@ const ClosedPlans = ({ resident }) => {
 export const CarePlanTab = ({ resident }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime } = useFormats();
   const canManage = usePermission('carePlans.manage');
-  const offlineSince = useSelector(state => selectIsOffline(state) && selectLastSyncedAt(state));
+  const unloadedResource = useSelector(selectUnloadedPlanResource);
   const plans = useResidentPlans(resident.id, 'active');
   const [showsClosedPlans, setShowsClosedPlans] = useState(false);
   // A snapshot, so that the open sheet and its note survive the plan being edited or closed.
   const [openIntervention, setOpenIntervention] = useState(null);
   const isActive = resident.status === 'active';
 
+  if (unloadedResource) return <ResourceLoadState resource={unloadedResource} />;
+
   return (
-    <ResourceLoadState resource="care-plans">
-      {offlineSince && (
-        <Banner
-          tone="caution"
-          icon="cloud-off"
-          message={t('carePlans.offline', { time: formatDateTime(offlineSince) })}
-        />
-      )}
+    <>
+      <StaleRecordsBanner />
       {plans.map(plan => (
         <CarePlanCard key={plan.id} resident={resident} plan={plan} onLog={setOpenIntervention} />
       ))}
@@ -99,6 +96,6 @@ export const CarePlanTab = ({ resident }) => {
           onClose={() => setOpenIntervention(null)}
         />
       )}
-    </ResourceLoadState>
+    </>
   );
 };

@@ -7,8 +7,9 @@ import { useFormats } from '../../../hooks/index.js';
 import { SCREENS } from '../../../routes.js';
 import {
   selectCarePlansByStatus,
-  selectInterventionsByPlanId,
+  selectPlanInterventions,
   selectResidentsById,
+  selectUnloadedPlanResource,
 } from '../../../selectors/care/index.js';
 import { selectNow, selectToday } from '../../../selectors/index.js';
 import { filterBySearch } from '../../../utilities/index.js';
@@ -29,7 +30,7 @@ const PlanStatus = ({ plan }) => {
   const { formatDate } = useFormats();
   const today = useSelector(selectToday);
   const awayPeriod = useSelector(state => findAwayPeriod(plan.resident, selectNow(state)));
-  const interventions = useSelector(selectInterventionsByPlanId)[plan.id] ?? [];
+  const interventions = useSelector(state => selectPlanInterventions(state, plan.id));
   const dueCount = interventions.filter(({ status }) => status === 'due').length;
 
   return (
@@ -70,6 +71,7 @@ export const CarePlansPage = ({ navigation }) => {
   const { t } = useTranslation();
   const plans = useSelector(state => selectCarePlansByStatus(state, 'active'));
   const residentsById = useSelector(selectResidentsById);
+  const unloadedResource = useSelector(selectUnloadedPlanResource);
   const { departmentFilter, isInDepartment } = useDepartmentFilter();
   const [searchText, setSearchText] = useState('');
 
@@ -88,7 +90,7 @@ export const CarePlansPage = ({ navigation }) => {
         <SearchField label={t('carePlans.search')} value={searchText} onChange={setSearchText} />
         {departmentFilter}
       </Column>
-      <ResourceLoadState resource="care-plans">
+      <ResourceLoadState resource={unloadedResource ?? 'care-plans'}>
         <Table
           scroll
           columns={listColumns(t)}
