@@ -28,6 +28,7 @@ export const timesheetRoutes = [
     summary: "List the timesheets of a date's pay period: the caller's, one person's or all",
     permission: 'clock.punch',
     query: defineListQuery({ date: DATE, userId: ID, status: STATUS, all: BOOLEAN }),
+    transaction: true,
     handler: (context, { query }) => listTimesheets(context, query),
   },
   {
@@ -36,6 +37,7 @@ export const timesheetRoutes = [
     summary: "Download the approved hours of a date's pay period as CSV",
     permission: 'timesheets.review',
     query: defineObject({ date: DATE }),
+    transaction: true,
     handler: async (context, { query }, reply) => {
       const period = getPayPeriod(context.facility, query.date);
       const csv = await buildTimesheetCsv(context, period);
