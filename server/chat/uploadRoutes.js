@@ -10,6 +10,7 @@ export const uploadRoutes = [
     summary: 'Upload a file or a voice note as the multipart part "file"',
     permission: 'chat.use',
     query: uploadQuerySchema,
+    multipart: true,
     status: 201,
     rateLimit: UPLOADS_PER_MINUTE,
     // A slow upload must not hold a database connection.
