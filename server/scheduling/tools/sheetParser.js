@@ -1,26 +1,26 @@
-import { unzipSync } from 'fflate';
 import dropRightWhile from 'lodash/dropRightWhile.js';
 import isEmpty from 'lodash/isEmpty.js';
 import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
 import trimEnd from 'lodash/trimEnd.js';
 import Papa from 'papaparse';
-import readXlsxFile from 'read-excel-file/universal';
 
 import { ApiError, HOUR_MS, MINUTE_MS, toInstant } from '../../../domain/index.js';
-import {
-  assertWithinLimit,
-  IMPORT_LIMITS,
-  MEGABYTE,
-} from '../../../domain/scheduling/tools/limits.js';
+import { assertWithinLimit, IMPORT_LIMITS } from '../../../domain/scheduling/tools/limits.js';
+import { parseWorkbook } from './workbooks.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+// Excel's "Unicode Text" format.
+const UTF16_SIGNATURE = Buffer.from([0xff, 0xfe]);
 const EXCEL_EPOCH_MS = Date.parse('1899-12-30');
 
+const hasSignature = (bytes, signature) => signature.equals(bytes.subarray(0, signature.length));
+
 const decodeText = bytes => {
+  const encoding = hasSignature(bytes, UTF16_SIGNATURE) ? 'utf-16le' : 'utf-8';
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
   } catch {
     throw new ApiError(422, 'not_utf8', 'file is neither an XLSX workbook nor valid UTF-8 text');
   }
@@ -40,35 +40,6 @@ const parseCsv = bytes => {
     throw new ApiError(422, 'unbalanced_quote', `Row ${row}: ${errors[0].message}`, { row });
   }
   return [{ sheet: '', data }];
-};
-
-// The sum of the declared sizes bounds memory, because fflate never inflates past a declared size.
-const assertUnzippedSize = bytes => {
-  let byteCount = 0;
-  const countEntry = ({ originalSize }) => {
-    byteCount += originalSize;
-    return false;
-  };
-  unzipSync(bytes, { filter: countEntry });
-  assertWithinLimit(
-    'workbook_too_large',
-    Math.ceil(byteCount / MEGABYTE),
-    IMPORT_LIMITS.unzippedMegabytes
-  );
-};
-
-const parseXlsx = async bytes => {
-  try {
-    assertUnzippedSize(bytes);
-    return await readXlsxFile(bytes);
-  } catch (error) {
-    if (error instanceof ApiError) throw error;
-    throw new ApiError(
-      422,
-      'invalid_workbook',
-      'file is a ZIP archive, but not a valid XLSX workbook'
-    );
-  }
 };
 
 /** A workbook stores a time or a duration as a date shortly after its epoch. */
@@ -106,8 +77,8 @@ const toRows = data => {
 
 /** Resolves to the `{ name, rows }` of each sheet that has content. Every cell is trimmed text. */
 export const parseSheets = async bytes => {
-  const isZip = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
-  const sheets = (isZip ? await parseXlsx(bytes) : parseCsv(bytes))
+  const isZip = hasSignature(bytes, ZIP_SIGNATURE);
+  const sheets = (isZip ? await parseWorkbook(bytes) : parseCsv(bytes))
     .map(({ sheet, data }) => ({ name: sheet, rows: toRows(data) }))
     .filter(({ rows }) => rows.length > 0);
   if (sheets.length === 0)
