@@ -15,8 +15,13 @@ const generateGroup = () => times(4, () => CODE_ALPHABET[randomInt(CODE_ALPHABET
 
 const hashCode = code => hashSecret(code.toUpperCase().replace(/[\s-]/g, ''));
 
+export const queueAccountCodes = (context, userIds, purpose) => {
+  const payloads = userIds.map(userId => ({ userId, purpose }));
+  return queueJobs(context, 'sendAccountCode', payloads);
+};
+
 export const queueAccountCode = (context, userId, purpose) =>
-  queueJobs(context, 'sendAccountCode', [{ userId, purpose }]);
+  queueAccountCodes(context, [userId], purpose);
 
 /** Generates the code when its mail is sent, so that the job queue never stores one. */
 export const sendAccountCode = async ({ db, mailer, now, settings }, { userId, purpose }) => {

@@ -9,7 +9,7 @@ export { recordAudit } from './audit.js';
 export { sendAccountCode } from './codes.js';
 export { createDepartment } from './departments.js';
 export { createFacility } from './facilities.js';
-export { inviteUser } from './invites.js';
+export { inviteUsers } from './invites.js';
 export { hashSecret } from './secrets.js';
 export { getUser, updateUser } from './users.js';
 

@@ -1,13 +1,20 @@
 import { ApiError } from '../../domain/index.js';
-import { queueAccountCode, redeemAccountCode } from './codes.js';
+import { queueAccountCode, queueAccountCodes, redeemAccountCode } from './codes.js';
 import { storePassword } from './passwords.js';
 import { createSession } from './sessions.js';
-import { createUser, getUser, redactUser, updateUser } from './users.js';
+import { createUsers, getUser, redactUser, updateUser } from './users.js';
 
-/** Creates the user at once, so that they can be scheduled before they accept. */
+/** Creates the users at once, so that they can be scheduled before they accept. */
+export const inviteUsers = async (context, fieldsList) => {
+  const addLanguage = fields => ({ ...fields, language: context.user.language });
+  const users = await createUsers(context, fieldsList.map(addLanguage));
+  const userIds = users.map(({ id }) => id);
+  await queueAccountCodes(context, userIds, 'invite');
+  return users;
+};
+
 export const inviteUser = async (context, fields) => {
-  const user = await createUser(context, { ...fields, language: context.user.language });
-  await queueAccountCode(context, user.id, 'invite');
+  const [user] = await inviteUsers(context, [fields]);
   return redactUser(context, user);
 };
 

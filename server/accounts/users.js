@@ -1,17 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 
 import { ApiError, hasPermission } from '../../domain/index.js';
-import {
-  acquireLock,
-  getRecord,
-  insertRecord,
-  listPage,
-  queryTable,
-  updateRecord,
-} from '../database/index.js';
+import { acquireLock, getRecord, listPage, queryTable, updateRecord } from '../database/index.js';
 import { publishAccessChange, publishChange } from '../live/index.js';
-import { recordAudit } from './audit.js';
+import { recordAudit, recordAudits } from './audit.js';
 import { queueAccountCode } from './codes.js';
 import { revokeUserSessions } from './sessions.js';
 
@@ -37,28 +32,43 @@ export const listUsers = async (context, query) => {
   return { ...page, items: page.items.map(record => redactUser(context, record)) };
 };
 
-const replaceDepartments = async ({ db, facility }, userId, departmentIds) => {
-  await db('userDepartments').where({ userId }).delete();
-  if (departmentIds.length === 0) return;
-  await db('userDepartments').insert(
+const insertMemberships = ({ db, facility }, users) => {
+  const rows = users.flatMap(({ id: userId, departmentIds }) =>
     departmentIds.map(departmentId => ({ facilityId: facility.id, userId, departmentId }))
   );
+  return db.batchInsert('userDepartments', rows).transacting(db);
+};
+
+const replaceDepartments = async (context, id, departmentIds) => {
+  await context.db('userDepartments').where({ userId: id }).delete();
+  await insertMemberships(context, [{ id, departmentIds }]);
 };
 
 const completeUserChange = async (context, id, before) => {
   const after = await getUser(context, id);
   if (isEqual(before, after)) return after;
-  await recordAudit(context, 'users', before ? 'update' : 'create', { before, after });
+  await recordAudit(context, 'users', 'update', { before, after });
   await context.callHook('onUserChange', context, { before, after });
   await publishChange(context, 'users', [id]);
   return after;
 };
 
-export const createUser = async (context, { departmentIds, ...fields }) => {
+/** Resolves to the new users, in no particular order. */
+export const createUsers = async (context, fieldsList) => {
+  if (fieldsList.length === 0) return [];
+  const { db, facility } = context;
+  const rows = fieldsList.map(fields => ({ ...fields, id: randomUUID(), facilityId: facility.id }));
+  const ids = rows.map(({ id }) => id);
   await acquireLock(context, 'users');
-  const { id } = await insertRecord(context, 'users', fields);
-  await replaceDepartments(context, id, departmentIds);
-  return completeUserChange(context, id, null);
+  await db('users').insert(rows.map(row => omit(row, 'departmentIds')));
+  await insertMemberships(context, rows);
+
+  const users = await queryTable(context, 'userRecords').whereIn('id', ids);
+  const changes = users.map(after => ({ before: null, after }));
+  await recordAudits(context, 'users', 'create', changes);
+  for (const change of changes) await context.callHook('onUserChange', context, change);
+  await publishChange(context, 'users', ids);
+  return users;
 };
 
 const assertAdminRemains = async context => {

@@ -5,6 +5,7 @@ import { requestRoutes } from './requestRoutes.js';
 import { settingRoutes } from './settingRoutes.js';
 import { shiftRoutes } from './shiftRoutes.js';
 
+export { saveDraftBatch } from './planning.js';
 export {
   getSpan,
   listOnShiftUserIds,
@@ -13,7 +14,7 @@ export {
   queryOverlappingShifts,
   queryShiftsStarting,
 } from './rota.js';
-export { saveShifts } from './shiftWrites.js';
+export { loadChecks, saveShifts } from './shiftWrites.js';
 
 const defineTypeConflict = (field, description = field) => ({
   status: 409,

@@ -1,6 +1,6 @@
 import keyBy from 'lodash/keyBy.js';
 
-import { getWallTimes, isOvernight } from '../../domain/scheduling/index.js';
+import { formatWallTimes, getWallTimes } from '../../domain/scheduling/index.js';
 import { queryTable } from '../database/index.js';
 import { queueMails } from '../mail/index.js';
 
@@ -32,8 +32,7 @@ const listLines = (content, texts, { timezone, departmentsById }) => {
   const formatShift = shift => {
     const times = getWallTimes(shift, timezone);
     const day = texts.dateFormat.format(new Date(times.date));
-    const hours = `${times.startTime}–${times.endTime}${isOvernight(times) ? ' +1' : ''}`;
-    return `${day}, ${hours}, ${departmentsById[shift.departmentId].name}`;
+    return `${day}, ${formatWallTimes(times)}, ${departmentsById[shift.departmentId].name}`;
   };
   if (content.shift) return [formatShift(content.shift)];
   return content.changes.map(({ type, shift, previous }) => {

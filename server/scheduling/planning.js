@@ -40,7 +40,8 @@ const lockDepartment = async (context, departmentId) => {
   return { departmentId };
 };
 
-const saveDraftBatch = async (context, action, shifts) => {
+/** Adds `shifts` as drafts that share a `batchId`, by which they can be deleted together. */
+export const saveDraftBatch = async (context, action, shifts) => {
   const batchId = randomUUID();
   const edits = shifts.map(shift => ({ after: { ...shift, draft: true, batchId } }));
   return { batchId, shifts: await saveShifts(context, action, edits) };

@@ -42,6 +42,15 @@ const prepareTimeOff = async (context, body) => {
   return { requesterId: context.user.id, from, to };
 };
 
+// A colleague's request can be a sickness report, so only a readable request is named.
+const createConflictError = async (context, { id }) => {
+  if (!(await queryVisibleRequests(context).where({ id }).first())) {
+    return new ApiError(409, 'shift_unavailable', 'targetShiftId is not available for a trade');
+  }
+  const message = `Request ${id} is already pending for this shift`;
+  return new ApiError(409, 'request_exists', message, { requestId: id });
+};
+
 // A sickness report replaces the shift's other requests. Any other second request is refused.
 const resolveConflicts = async (context, request, shifts) => {
   const shiftIds = shifts.map(({ id }) => id);
@@ -50,10 +59,7 @@ const resolveConflicts = async (context, request, shifts) => {
     if (request.type === 'pickup') return other.requesterId === request.requesterId;
     return other.sick || !request.sick;
   });
-  if (conflict) {
-    const message = `Request ${conflict.id} is already pending for this shift`;
-    throw new ApiError(409, 'request_exists', message, { requestId: conflict.id });
-  }
+  if (conflict) throw await createConflictError(context, conflict);
   if (request.sick) await closeRequests(context, pending, 'shift_changed');
 };
 

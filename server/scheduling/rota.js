@@ -40,6 +40,29 @@ export const getSpan = shifts => ({
   end: max(shifts.map(shift => shift.end)),
 });
 
+// Aggregated in SQL: thousands of shifts share a few dozen times, and the driver's cost is per row.
+const listAssignments = async ({ db }, shiftQuery) => {
+  const groups = await shiftQuery
+    .where({ status: 'assigned' })
+    .groupBy('start', 'end', 'role')
+    .select(
+      'start',
+      'end',
+      'role',
+      db.raw('json_agg(id) as ids, json_agg(assignee_id) as assignee_ids')
+    );
+  return groups.flatMap(({ start, end, role, ids, assigneeIds }) =>
+    ids.map((id, index) => ({
+      id,
+      start,
+      end,
+      role,
+      status: 'assigned',
+      assigneeId: assigneeIds[index],
+    }))
+  );
+};
+
 /** The workloads of `userIds`, or of everyone, complete enough to check shifts within `span`. */
 export const loadWorkloads = async (context, span, userIds = undefined) => {
   const { facility } = context;
@@ -53,9 +76,10 @@ export const loadWorkloads = async (context, span, userIds = undefined) => {
     .select('id', 'active', 'role', 'departmentIds', 'weeklyHours')
     .modify(whereUser, 'id')
     .orderBy(['name', 'id']);
-  const shifts = await queryOverlappingShifts(context, { start, end })
-    .select('id', 'assigneeId', 'departmentId', 'role', 'status', 'start', 'end')
-    .modify(whereUser, 'assigneeId');
+  const shifts = await listAssignments(
+    context,
+    queryOverlappingShifts(context, { start, end }).modify(whereUser, 'assigneeId')
+  );
   const timeOff = await queryTable(context, 'timeOff')
     .where('to', '>=', getLocalDate(span.start, facility.timezone))
     .where('from', '<=', getLocalDate(span.end, facility.timezone))

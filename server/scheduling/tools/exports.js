@@ -4,7 +4,7 @@ import { assertDateSpan, findShiftType, getWallTimes } from '../../../domain/sch
 import {
   assertWithinLimit,
   IMPORT_LIMITS,
-  MAX_RANGE_DAYS,
+  MAX_TOOL_RANGE_DAYS,
 } from '../../../domain/scheduling/tools/index.js';
 import { getRecord, queryTable } from '../../database/index.js';
 import { queryShiftsStarting } from '../index.js';
@@ -12,7 +12,7 @@ import { formatCsv } from './csv.js';
 import { TEXTS } from './texts.js';
 
 const loadRota = async (context, { includeDrafts = false, ...range }) => {
-  assertDateSpan(range, MAX_RANGE_DAYS);
+  assertDateSpan(range, MAX_TOOL_RANGE_DAYS);
   const department = await getRecord(context, 'departments', range.departmentId);
   const shiftTypes = await queryTable(context, 'shiftTypes');
   const shifts = await queryShiftsStarting(context, range)

@@ -10,11 +10,17 @@ import {
   assertWithinLimit,
   isClearCheck,
   MAX_FILL_SHIFTS,
-  MAX_RANGE_DAYS,
+  MAX_TOOL_RANGE_DAYS,
 } from '../../../domain/scheduling/tools/index.js';
 import { getRecord, queryTable } from '../../database/index.js';
-import { getSpan, loadWorkloads, lockRota, queryShiftsStarting, saveShifts } from '../index.js';
-import { loadChecks } from '../shiftWrites.js';
+import {
+  getSpan,
+  loadChecks,
+  loadWorkloads,
+  lockRota,
+  queryShiftsStarting,
+  saveShifts,
+} from '../index.js';
 import { runHeavyTask } from './heavyTasks.js';
 
 export const runFillWorker = ({ facility, openShifts, workloads }) =>
@@ -27,7 +33,7 @@ export const runFillWorker = ({ facility, openShifts, workloads }) =>
 
 /** Proposes assignees for the department's open shifts that have not started. Writes nothing. */
 export const previewFill = async (context, range) => {
-  assertDateSpan(range, MAX_RANGE_DAYS);
+  assertDateSpan(range, MAX_TOOL_RANGE_DAYS);
   await getRecord(context, 'departments', range.departmentId);
   const openShifts = await queryShiftsStarting(context, range)
     .where({ status: 'open' })
@@ -48,7 +54,6 @@ export const previewFill = async (context, range) => {
     ...pick(shiftsById[item.shiftId], 'version', 'start', 'end', 'role', 'draft'),
   });
   return {
-    ...proposal,
     assignments: proposal.assignments.map(addShiftFields),
     unfilled: proposal.unfilled.map(addShiftFields),
   };

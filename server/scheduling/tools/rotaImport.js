@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { addDays, getInstantRange, getLocalDate } from '../../../domain/index.js';
 import { planRotaImport, readRota } from '../../../domain/scheduling/tools/index.js';
 import { getRecord, queryTable } from '../../database/index.js';
-import { loadWorkloads, lockRota, queryShiftsStarting, saveShifts } from '../index.js';
+import { loadWorkloads, lockRota, queryShiftsStarting, saveDraftBatch } from '../index.js';
 import { assertPreviewed, completePreview } from './previews.js';
 
 export const previewRotaImport = async (context, body) => {
@@ -36,10 +34,7 @@ export const importRota = async (context, body) => {
   await lockRota(context);
   const preview = await previewRotaImport(context, body);
   assertPreviewed(preview, body.digest);
-  const batchId = randomUUID();
-  const edits = preview.items
-    .filter(({ outcome }) => outcome === 'added')
-    .map(({ shift }) => ({ after: { ...shift, draft: true, batchId } }));
-  await saveShifts(context, 'import', edits);
+  const shifts = preview.items.filter(item => item.outcome === 'added').map(item => item.shift);
+  const { batchId } = await saveDraftBatch(context, 'import', shifts);
   return { ...preview.counts, from: preview.from, to: preview.to, batchId };
 };

@@ -45,6 +45,7 @@ export const rotaToolRoutes = [
     ...PREVIEW,
     url: '/spreadsheets',
     summary: 'Read the multipart `file`, CSV or XLSX, as rows of text. Stores nothing',
+    multipart: true,
     handler: (context, request) => readSpreadsheet(request),
   },
   {

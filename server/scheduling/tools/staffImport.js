@@ -1,7 +1,8 @@
+import groupBy from 'lodash/groupBy.js';
 import union from 'lodash/union.js';
 
 import { planStaffImport, toMatchKey } from '../../../domain/scheduling/tools/index.js';
-import { createDepartment, inviteUser, updateUser } from '../../accounts/index.js';
+import { createDepartment, inviteUsers, updateUser } from '../../accounts/index.js';
 import { acquireLock, queryTable } from '../../database/index.js';
 import { assertPreviewed, completePreview } from './previews.js';
 
@@ -32,11 +33,15 @@ export const importStaff = async (context, body) => {
   for (const name of preview.newDepartmentNames) {
     newIdsByKey.set(toMatchKey(name), (await createDepartment(context, { name })).id);
   }
-  for (const { outcome, userId, changes, newDepartmentNames } of preview.items) {
+  const toFields = ({ changes, newDepartmentNames }) => {
     const newIds = newDepartmentNames.map(name => newIdsByKey.get(toMatchKey(name)));
-    const departmentIds = changes.departmentIds && union(changes.departmentIds, newIds);
-    if (outcome === 'added') await inviteUser(context, { ...changes, departmentIds });
-    if (outcome === 'updated') await updateUser(context, userId, { ...changes, departmentIds });
-  }
+    return {
+      ...changes,
+      departmentIds: changes.departmentIds && union(changes.departmentIds, newIds),
+    };
+  };
+  const { added = [], updated = [] } = groupBy(preview.items, 'outcome');
+  await inviteUsers(context, added.map(toFields));
+  for (const item of updated) await updateUser(context, item.userId, toFields(item));
   return preview.counts;
 };

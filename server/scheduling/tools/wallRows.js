@@ -4,13 +4,13 @@ import groupBy from 'lodash/groupBy.js';
 import times from 'lodash/times.js';
 
 import { ROLES } from '../../../domain/index.js';
-import { getTimeOfDay, isOvernight } from '../../../domain/scheduling/index.js';
+import { formatWallTimes, getTimeOfDay } from '../../../domain/scheduling/index.js';
 
 // Keeps every row shorter than a page.
 const MAX_BLOCKS_PER_CELL = 6;
 
 const toBlock = (shift, details, texts) => ({
-  title: `${shift.startTime}–${shift.endTime}${isOvernight(shift) ? ' +1' : ''}`,
+  title: formatWallTimes(shift),
   detail: compact([shift.draft && texts.draft, ...details]).join(' · '),
   tone: shift.assigneeId ? getTimeOfDay(shift.startTime) : 'open',
 });
