@@ -1,6 +1,7 @@
 import {
   languageChosen,
   serverChosen,
+  sessionSlice,
   signedIn,
   signedOut,
   signInSettled,
@@ -39,9 +40,9 @@ export const requestPasswordReset =
 /** Clears cached records and fetched files. Unsent work stays, and is still sent as its author. */
 export const signOut =
   ({ isExpired = false } = {}) =>
-  async (dispatch, getState, { device }) => {
+  async (dispatch, getState, { device, flushStorage }) => {
     dispatch(signedOut({ isExpired }));
-    await device.files.remove(DOWNLOADS_DIRECTORY);
+    await Promise.all([flushStorage(sessionSlice.name), device.files.remove(DOWNLOADS_DIRECTORY)]);
   };
 
 export const updateProfile = body =>

@@ -4,6 +4,8 @@ import { startClock, startLifecycle } from './lifecycle.js';
 import { startPulls } from './pulls.js';
 import { startQueue } from './queue.js';
 import { startReminders } from './reminders.js';
+import { createResourceFetchers } from './resourceFetcher.js';
+import { startSickReportNotifications } from './sickReports.js';
 import { startSocket } from './socket.js';
 import { startTokenCleanup } from './tokenCleanup.js';
 
@@ -15,15 +17,17 @@ const PROCESSES = [
   startPulls,
   startQueue,
   startReminders,
+  startSickReportNotifications,
   startTokenCleanup,
   ...chatProcesses,
 ];
 
 /**
  * Starts the work that outlives a page, and returns a function that stops it. Each process gets
- * `{ dispatch, getState, listen, api, device, flushStorage }` and may return its own cleanup.
+ * `{ dispatch, getState, listen, api, device, flushStorage, fetchers }` and may return a cleanup.
  */
 export const startSync = context => {
-  const cleanups = PROCESSES.map(startProcess => startProcess(context));
+  const fetchers = createResourceFetchers(context);
+  const cleanups = PROCESSES.map(startProcess => startProcess({ ...context, fetchers }));
   return () => cleanups.forEach(cleanup => cleanup?.());
 };

@@ -19,7 +19,6 @@ import {
 } from '../reducers/index.js';
 import { readClock, selectAccountId } from '../selectors/index.js';
 import { coalesceCalls, getBackoffMs } from '../utilities/index.js';
-import { createResourceFetcher } from './resourceFetcher.js';
 
 // The other working sets are computed from the person and the facility.
 const PULL_STAGES = partition(RESOURCES, ({ name }) => name === 'users' || name === 'facilities');
@@ -28,11 +27,7 @@ const PULL_STAGES = partition(RESOURCES, ({ name }) => name === 'users' || name 
 const PULL_INTERVAL_MS = HOUR_MS;
 
 /** Keeps the entity tables current. */
-export const startPulls = context => {
-  const { dispatch, getState, listen } = context;
-  const fetchers = new Map(
-    RESOURCES.map(each => [each.name, createResourceFetcher(each, context)])
-  );
+export const startPulls = ({ dispatch, getState, listen, fetchers }) => {
   let failureCount = 0;
   let timer;
   let isStopped = false;

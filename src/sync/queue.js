@@ -12,7 +12,7 @@ import {
   socketOpened,
   syncRequested,
 } from '../reducers/index.js';
-import { selectAccountId, selectQueueItems } from '../selectors/index.js';
+import { selectAccountId, selectIsLoaded, selectQueueItems } from '../selectors/index.js';
 import { coalesceCalls, getBackoffMs } from '../utilities/index.js';
 
 const REFUSAL_STATUSES = [403, 404, 413, 422];
@@ -25,7 +25,7 @@ const getScopes = ({ serverUrl, accountId, dependencyKey }) => ({
 });
 
 /** Sends the queue, oldest first, each item as its author. */
-export const startQueue = ({ dispatch, getState, listen, api }) => {
+export const startQueue = ({ dispatch, getState, listen, api, fetchers }) => {
   let failureCount = 0;
   let retryTimer;
   let isStopped = false;
@@ -33,19 +33,28 @@ export const startQueue = ({ dispatch, getState, listen, api }) => {
   const listUnsentItems = () =>
     selectQueueItems(getState()).filter(item => item.status !== 'conflict');
 
-  /** Resolves to the scope that a failure blocks, or to null when the item is settled. */
-  const sendItem = async item => {
-    const { id, accountId, resource, path, body } = item;
+  // Pages show an item until the server's record is on the phone, or a given dose would read as due.
+  const settleItem = async ({ id, accountId, resource, path, body }) => {
+    const hasTable = () => selectIsLoaded(getState(), resource);
     try {
       const response = await api.request(accountId, { method: 'POST', path, body });
       if (accountId === selectAccountId(getState())) dispatch(storeResponse(resource, response));
+      else if (hasTable()) await fetchers.get(resource).pullIds([response.id]);
       dispatch(queueItemRemoved(id));
+    } catch (error) {
+      if (error.status !== 409) throw error;
+      if (hasTable()) await fetchers.get(resource).pullTable();
+      dispatch(queueItemRejected({ id, status: 'conflict', error: error.toJSON() }));
+    }
+  };
+
+  /** Resolves to the scope that a failure blocks, or to null when the item is settled. */
+  const sendItem = async item => {
+    const { id } = item;
+    try {
+      await settleItem(item);
       return null;
     } catch (error) {
-      if (error.status === 409) {
-        dispatch(queueItemRejected({ id, status: 'conflict', error: error.toJSON() }));
-        return null;
-      }
       if (REFUSAL_STATUSES.includes(error.status)) {
         dispatch(queueItemRejected({ id, status: 'refused', error: error.toJSON() }));
         return getScopes(item).dependency;

@@ -1,5 +1,6 @@
 import { MAX_IDS_PER_QUERY } from '../../domain/index.js';
 import { fetchAllPages } from '../actions/index.js';
+import { RESOURCES } from '../api/index.js';
 import { fetchStarted, fetchSucceeded, queriesSettled } from '../reducers/index.js';
 import { selectCurrentUser, selectFacility, selectToday } from '../selectors/index.js';
 import { coalesceCalls, createMutex } from '../utilities/index.js';
@@ -7,10 +8,7 @@ import { coalesceCalls, createMutex } from '../utilities/index.js';
 const WHOLE_LIST = [{}];
 
 /** Fetches into one entity table, one fetch at a time, so that no older result is applied last. */
-export const createResourceFetcher = (
-  { name: resource, getWorkingSet },
-  { dispatch, getState }
-) => {
+const createResourceFetcher = ({ name: resource, getWorkingSet }, { dispatch, getState }) => {
   const runExclusive = createMutex();
   const changedIds = new Set();
 
@@ -73,3 +71,6 @@ export const createResourceFetcher = (
     },
   };
 };
+
+export const createResourceFetchers = context =>
+  new Map(RESOURCES.map(resource => [resource.name, createResourceFetcher(resource, context)]));

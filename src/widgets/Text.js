@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { COLORS, TEXT_VARIANTS } from '../globalStyles/index.js';
@@ -8,17 +9,16 @@ const MAX_FONT_SCALE = 1.6;
 export const Text = ({ variant = 'body', color, align, style, ...props }) => (
   <NativeText
     maxFontSizeMultiplier={MAX_FONT_SCALE}
-    style={[
-      styles.text,
-      TEXT_VARIANTS[variant],
-      color && { color: COLORS[color] },
-      { textAlign: align },
-      style,
-    ]}
+    style={[variantStyles[variant], colorStyles[color], alignStyles[align], style]}
     {...props}
   />
 );
 
-const styles = StyleSheet.create({
-  text: { color: COLORS.text, flexShrink: 1 },
+const variantStyles = StyleSheet.create(
+  mapValues(TEXT_VARIANTS, variant => ({ color: COLORS.text, flexShrink: 1, ...variant }))
+);
+const colorStyles = StyleSheet.create(mapValues(COLORS, color => ({ color })));
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
 import { ApiError } from '../../../domain/index.js';
 import { signOut } from '../../../src/actions/index.js';
-import { selectQueueItems, selectSyncStatus } from '../../../src/selectors/index.js';
+import { syncRequested } from '../../../src/reducers/index.js';
+import { selectQueueItems, selectRecords, selectSyncStatus } from '../../../src/selectors/index.js';
 import { startApp, waitUntil } from '../support/app.js';
 import { createFaultyServer } from '../support/queue.js';
 
@@ -115,4 +116,22 @@ test("a signed-out author's token is revoked once their work is sent", async () 
   app.device.setNetwork(true);
   await waitUntil(() => !server.signedInUserIds.has(author.id));
   expect(listDeltas()).toEqual([1]);
+});
+
+test("a colleague's item stays in view until its stored record is on the phone", async () => {
+  const { server, app } = await startOffline();
+  await app.dispatch(server.enqueueTxn(1));
+  await app.dispatch(signOut());
+  server.faults.push(OUTAGE, OUTAGE, OUTAGE);
+  app.device.setNetwork(true);
+  await app.signInAs(server.addUser('nurse'));
+
+  const shownCounts = [];
+  app.store.subscribe(() =>
+    shownCounts.push(listStatuses(app).length + selectRecords(app.getState(), 'supply-txns').length)
+  );
+  server.faults.length = 0;
+  app.dispatch(syncRequested());
+  await waitUntil(() => listStatuses(app).length === 0);
+  expect(Math.min(...shownCounts)).toBe(1);
 });

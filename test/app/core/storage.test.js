@@ -58,3 +58,10 @@ test('sign-out erases the saved records and the downloads', async () => {
   await waitUntil(() => !readStorage().includes('Maple wing'));
   expect(device.files.remove).toHaveBeenCalledWith('downloads');
 });
+
+test('sign-out is on storage by the time it resolves', async () => {
+  const { dispatch, device } = await startSignedInApp();
+  await waitUntil(() => device.storedValues.get('session:0')?.includes('wardlark.example.org'));
+  await dispatch(signOut());
+  expect(JSON.parse(device.storedValues.get('session:0')).accountId).toBe('null');
+});
