@@ -1,3 +1,4 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Sound } from 'react-native-nitro-sound';
 
 import { ApiError } from '../../domain/index.js';
@@ -11,6 +12,8 @@ const END_TOLERANCE_MS = 1000;
 let session = null;
 
 const stop = async () => {
+  // Keep-awake is one flag with no reference count, and the recorder sets it too.
+  if (session) deactivateKeepAwake();
   session?.watchdog?.stop();
   session = null;
   Sound.removePlayBackListener();
@@ -48,6 +51,7 @@ export const player = {
   /**
    * Plays the local file at `path` in place of any other, or rejects with `audio_unplayable`.
    * `onProgress(positionMs)` is called ten times a second, then `onEnd()` or `onInterrupt()`.
+   * The screen stays awake until `stop`.
    */
   play: async ({ path, positionMs, speed, onProgress, onEnd, onInterrupt }) => {
     await stop();
@@ -62,6 +66,7 @@ export const player = {
       throw new ApiError(0, 'audio_unplayable', `Playing ${path} failed: ${error.message}`);
     }
     session.watchdog = startTickWatchdog(onInterrupt);
+    activateKeepAwake();
   },
 
   /** Only during playback. */

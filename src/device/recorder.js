@@ -1,3 +1,4 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Platform } from 'react-native';
 import { Sound } from 'react-native-nitro-sound';
 
@@ -10,8 +11,19 @@ const TICK_INTERVAL_SECONDS = 0.1;
 
 let session = null;
 
-const endSession = () => {
+// The screen's auto-lock would move the app to the background, which ends a recording.
+const activateSession = () => {
+  session.watchdog = startTickWatchdog(session.onInterrupt);
+  activateKeepAwake();
+};
+
+const deactivateSession = () => {
   session.watchdog?.stop();
+  deactivateKeepAwake();
+};
+
+const endSession = () => {
+  deactivateSession();
   session = null;
   Sound.removeRecordBackListener();
 };
@@ -41,17 +53,17 @@ export const recorder = {
       endSession();
       throw new ApiError(0, 'microphone_unavailable', `startRecorder failed: ${error.message}`);
     }
-    session.watchdog = startTickWatchdog(onInterrupt);
+    activateSession();
   },
 
   pause: async () => {
-    session.watchdog.stop();
+    deactivateSession();
     await Sound.pauseRecorder();
   },
 
   resume: async () => {
     await Sound.resumeRecorder();
-    session.watchdog = startTickWatchdog(session.onInterrupt);
+    activateSession();
   },
 
   /** Resolves to the recorded file, or to null when there is no playable one. */

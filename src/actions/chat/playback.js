@@ -26,7 +26,7 @@ const PLAYBACK_SPEEDS = [1, 1.5, 2];
 const isPlaying = playback => playback?.isLoading === false;
 
 /** Saves the position of the note that is playing, if any. */
-export const savePlaybackPosition = () => (dispatch, getState) => {
+const savePlaybackPosition = () => (dispatch, getState) => {
   const playback = selectPlayback(getState());
   if (isPlaying(playback)) dispatch(positionSaved(playback));
 };

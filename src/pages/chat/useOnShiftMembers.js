@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { useRemoteData } from '../../hooks/index.js';
 import { selectUserId } from '../../selectors/chat/index.js';
-import { selectNow } from '../../selectors/index.js';
+import { selectNow, selectUsersById } from '../../selectors/index.js';
 import { selectOnShiftUserIds } from '../../selectors/scheduling/index.js';
 
 /**
@@ -27,10 +27,12 @@ export const useOnShiftMembers = room => {
 export const useRoomSubtitle = room => {
   const { t } = useTranslation();
   const ownId = useSelector(selectUserId);
+  const usersById = useSelector(selectUsersById);
   const { onShiftIds, isComplete } = useOnShiftMembers(room);
   if (!room) return null;
 
   if (room.kind === 'direct') {
+    if (room.memberIds.some(id => usersById[id]?.active === false)) return t('chat.deactivated');
     if (onShiftIds.some(id => id !== ownId)) return t('chat.onShiftNow');
     return isComplete ? t('chat.offShift') : t('chat.directMessage');
   }

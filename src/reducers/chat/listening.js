@@ -1,5 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { isAccountChange } from './events.js';
+
+const NORMAL_SPEED = 1;
 const MAX_POSITIONS_PER_ACCOUNT = 500;
 
 /**
@@ -8,7 +11,7 @@ const MAX_POSITIONS_PER_ACCOUNT = 500;
  */
 export const listeningSlice = createSlice({
   name: 'chatListening',
-  initialState: { speed: 1, positionsByAccountId: {} },
+  initialState: { speed: NORMAL_SPEED, positionsByAccountId: {} },
   reducers: {
     speedChosen: (state, { payload: speed }) => {
       state.speed = speed;
@@ -23,6 +26,10 @@ export const listeningSlice = createSlice({
       if (noteKeys.length > MAX_POSITIONS_PER_ACCOUNT) delete positions[noteKeys[0]];
     },
   },
+  extraReducers: builder =>
+    builder.addMatcher(isAccountChange, state => {
+      state.speed = NORMAL_SPEED;
+    }),
 });
 
 export const { speedChosen, positionSaved } = listeningSlice.actions;

@@ -14,6 +14,8 @@ export const EMPTY_DRAFT = { text: '', replyTo: null, urgent: false, files: [], 
  * An item has the fields of a message, and:
  * - `accountId`: its author, as whom it is sent.
  * - `file`: the local file, if any. `mediaUrl` is set once that is uploaded.
+ * - `retryReason`: the server's error on the last upload, when that is retried automatically.
+ * - `wasTransmitted`: its frame has been written to a socket, so the server may have stored it.
  * - `error`: the server's refusal. The item then waits for its author to retry or discard it.
  * - `ack`: `{ id, seq }` once stored. The item stays until the room's history shows the message.
  */

@@ -41,7 +41,7 @@ const mergeRoom = (stored, incoming) => {
   return isEqual(stored, room) ? stored : room;
 };
 
-/** The signed-in person's rooms. `readPositions` holds each member's `seq` by room and user id. */
+/** The signed-in person's rooms. `readPositions` has `{ seq, joinedSeq }` by room and user id. */
 export const roomsSlice = createSlice({
   name: 'chatRooms',
   initialState: { byId: {}, readPositions: {}, isLoaded: false },
@@ -57,9 +57,11 @@ export const roomsSlice = createSlice({
     readPositionsReceived: (state, { payload: { roomId, positions } }) => {
       if (!state.byId[roomId]) return;
       state.readPositions[roomId] ??= {};
-      const seqByUserId = state.readPositions[roomId];
-      for (const { userId, seq } of positions) {
-        seqByUserId[userId] = Math.max(seq, seqByUserId[userId] ?? 0);
+      const positionsByUserId = state.readPositions[roomId];
+      for (const { userId, ...position } of positions) {
+        const stored = positionsByUserId[userId];
+        const seq = Math.max(position.seq, stored?.seq ?? 0);
+        positionsByUserId[userId] = Object.assign(stored ?? {}, position, { seq });
       }
     },
   },

@@ -38,10 +38,11 @@ const selectRecipientsByState = createSelector(
   ],
   (memberIds, readPositions, message) => {
     const acknowledgedIds = new Set(message.acknowledgements?.map(({ userId }) => userId));
-    const [reachedIds, unreachedIds] = partition(
-      memberIds.filter(userId => userId !== message.senderId),
-      userId =>
-        message.urgent ? acknowledgedIds.has(userId) : readPositions[userId] >= message.seq
+    const hasJoinedLater = userId => readPositions[userId]?.joinedSeq >= message.seq;
+    const isRecipient = userId =>
+      acknowledgedIds.has(userId) || (userId !== message.senderId && !hasJoinedLater(userId));
+    const [reachedIds, unreachedIds] = partition(memberIds.filter(isRecipient), userId =>
+      message.urgent ? acknowledgedIds.has(userId) : readPositions[userId]?.seq >= message.seq
     );
     return { reachedIds, unreachedIds };
   }

@@ -19,6 +19,9 @@ const selectOwnOutboxItems = createSelector(
   (items, accountId) => items.filter(item => item.accountId === accountId)
 );
 
+export const selectHasRefusedMessage = state =>
+  selectOwnOutboxItems(state).some(item => item.error);
+
 /** The signed-in person's outbox items for a room that its history does not show yet. */
 export const selectPendingMessages = createSelector(
   [selectOwnOutboxItems, selectMessages, (state, roomId) => roomId],

@@ -35,6 +35,6 @@ export const selectUnacknowledgedCount = createSelector([selectRooms], rooms =>
   sumBy(rooms, 'unacknowledged')
 );
 
-/** The `seq` up to which each member has read, by user id. */
+/** By user id: the `seq` up to which a member has read, and the `joinedSeq` at which they joined. */
 export const selectReadPositions = (state, roomId) =>
   state.chatRooms.readPositions[roomId] ?? NO_POSITIONS;

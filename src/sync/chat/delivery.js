@@ -32,8 +32,12 @@ const uploadItemFile = async ({ dispatch, api, device }, item, signal) => {
   try {
     const request = { path: '/media', query: { kind }, file, signal, onProgress };
     const { url: mediaUrl, mime: mediaMime } = await api.upload(accountId, request);
-    dispatch(outboxItemChanged({ clientId, mediaUrl, mediaMime }));
+    dispatch(outboxItemChanged({ clientId, mediaUrl, mediaMime, retryReason: null }));
     return { ...item, mediaUrl, mediaMime };
+  } catch (error) {
+    const retryReason = error.status >= 500 ? error.toJSON() : null;
+    dispatch(outboxItemChanged({ clientId, retryReason }));
+    throw error;
   } finally {
     onProgress.cancel();
     dispatch(uploadEnded(clientId));
@@ -46,9 +50,11 @@ export const deliverItem = async (context, queuedItem, signal) => {
   const item = needsUpload ? await uploadItemFile(context, queuedItem, signal) : queuedItem;
   if (signal.aborted) return;
   const frame = { type: 'message.send', ...pick(item, FRAME_FIELDS), replyToId: item.replyTo?.id };
+  const { accountId, clientId } = item;
+  const onSend = () => context.dispatch(outboxItemChanged({ clientId, wasTransmitted: true }));
   try {
-    const ack = await sendMessageFrame(context, { accountId: item.accountId, frame, signal });
-    context.dispatch(outboxItemChanged({ clientId: item.clientId, ack }));
+    const ack = await sendMessageFrame(context, { accountId, frame, signal, onSend });
+    context.dispatch(outboxItemChanged({ clientId, ack }));
   } catch (error) {
     // The server clears an upload that stays unattached, as it does while the phone is offline.
     if (error.code !== 'upload_not_found' || needsUpload) throw error;

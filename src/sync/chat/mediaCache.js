@@ -9,8 +9,14 @@ import {
   getRoomCacheDirectory,
   MEDIA_CACHE_DIRECTORY,
 } from '../../actions/chat/index.js';
-import { appStarted, mediaCached, messageReceived, messagesChanged } from '../../reducers/index.js';
-import { selectIsUnplayed, selectRoomsById } from '../../selectors/chat/index.js';
+import {
+  appStarted,
+  mediaCached,
+  messageReceived,
+  messagesChanged,
+  pageReceived,
+} from '../../reducers/index.js';
+import { selectIsUnplayed, selectRoom, selectRoomsById } from '../../selectors/chat/index.js';
 
 export const MAX_CACHE_BYTES = 200 * 1024 * 1024;
 // Listing the cache is slow, and scrolling through photos adds many files in a few seconds.
@@ -33,6 +39,16 @@ export const startMediaCache = ({ dispatch, getState, listen, device }) => {
   };
   const trimCache = throttle(() => removeOldestFiles().catch(noop), TRIM_INTERVAL_MS);
 
+  // A prefetched note plays at once, and after the connection drops.
+  const prefetchUnreadNotes = async messages => {
+    for (const message of messages) {
+      const isUnread = message.seq > selectRoom(getState(), message.roomId)?.readSeq;
+      if (isUnread && selectIsUnplayed(getState(), message)) {
+        await dispatch(fetchMedia(message)).catch(noop);
+      }
+    }
+  };
+
   listen({ matcher: isAnyOf(appStarted, mediaCached), effect: trimCache });
   listen({
     actionCreator: messagesChanged,
@@ -48,12 +64,13 @@ export const startMediaCache = ({ dispatch, getState, listen, device }) => {
       return removePaths(removedIds.map(getRoomCacheDirectory));
     },
   });
-  // Prefetches a new voice note, so that it plays at once and after the connection drops.
   listen({
     actionCreator: messageReceived,
-    effect: async ({ payload: { message } }) => {
-      if (selectIsUnplayed(getState(), message)) await dispatch(fetchMedia(message)).catch(noop);
-    },
+    effect: ({ payload }) => prefetchUnreadNotes([payload.message]),
+  });
+  listen({
+    actionCreator: pageReceived,
+    effect: ({ payload }) => prefetchUnreadNotes(payload.page),
   });
   return trimCache.cancel;
 };

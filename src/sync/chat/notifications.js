@@ -21,9 +21,11 @@ const selectIsMuted = state => {
 
 /** The channel on which to announce a room's change, or null. */
 const chooseChannel = (state, room, previousRoom) => {
-  if (selectIsRoomOnScreen(state, room.id) || room.lastSeq <= previousRoom.lastSeq) return null;
+  if (room.lastSeq <= previousRoom.lastSeq) return null;
+  // Also for the open room, which can be on a ward's tablet that nobody is watching.
   if (room.unacknowledged > previousRoom.unacknowledged) return 'urgent';
-  return room.unread > previousRoom.unread && !selectIsMuted(state) ? 'messages' : null;
+  if (selectIsRoomOnScreen(state, room.id) || selectIsMuted(state)) return null;
+  return room.unread > previousRoom.unread ? 'messages' : null;
 };
 
 // A lock screen is public. The room is not named, because a group can be named after a resident.
@@ -41,7 +43,7 @@ const createNotification = (state, room, channel) => {
   };
 };
 
-/** Announces new messages, live or caught up, and withdraws the notice once they are dealt with. */
+/** Announces new messages, live or caught up, and dismisses a notification when its count is 0. */
 export const startMessageNotifications = ({ getState, listen, device }) => {
   const updateRoomNotifications = async (roomId, state, previousState) => {
     const room = selectRoomsById(state)[roomId] ?? EMPTY_ROOM;

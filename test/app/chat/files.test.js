@@ -16,6 +16,8 @@ let phone;
 beforeEach(async () => {
   chat = createChatFixture();
   await chat.postVoiceNote();
+  // A read note is not prefetched, so the cache starts empty.
+  chat.room.readSeqs[chat.ben.id] = 1;
   phone = await chat.startPhone(chat.ben);
 });
 

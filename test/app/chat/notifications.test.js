@@ -63,6 +63,13 @@ test('the open room is announced only while the app is in the background', async
   expect(listShown()).toMatchObject([{ title: '2 new messages' }]);
 });
 
+test('an urgent message is announced in the open room too', async () => {
+  await startPhone();
+  phone.dispatch(roomFocused(chat.room.id));
+  chat.post({ urgent: true });
+  expect(listChannels()).toEqual(['urgent']);
+});
+
 test.each([{ notifyMessages: false }, { quietOffShift: true }])(
   'with %j, someone off shift is alerted only to urgent messages',
   async preferences => {

@@ -4,6 +4,7 @@ import { signOut } from '../../../src/actions/index.js';
 import { outboxItemRetried } from '../../../src/reducers/index.js';
 import {
   selectDraft,
+  selectHasRefusedMessage,
   selectOutboxItems,
   selectPendingMessages,
   selectUndeliverableItems,
@@ -58,6 +59,17 @@ describe('order and resends', () => {
     expect(phone.select(selectPendingMessages, chat.room.id)).toEqual([]);
   });
 
+  test.each([
+    ['whose ack is lost', true],
+    ['queued offline', false],
+  ])('for a message %s, wasTransmitted is %s', async (name, hasNetwork) => {
+    phone.droppedFrameTypes.add('message.ack').add('message.new');
+    phone.device.setNetwork(hasNetwork);
+    await phone.sendText('Hello');
+    await waitUntil(() => chat.room.messages.length === Number(hasNetwork));
+    expect(Boolean(phone.select(selectOutboxItems)[0].wasTransmitted)).toBe(hasNetwork);
+  });
+
   test('a message sent again after a lost ack keeps its id', async () => {
     phone.droppedFrameTypes.add('message.ack').add('message.new');
     await phone.sendText('Hello');
@@ -81,6 +93,14 @@ describe('uploads', () => {
     await phone.sendFile();
     await phone.waitForEmptyOutbox();
     expect(listStoredContents()).toEqual([PDF.name]);
+  });
+
+  test('an upload that the server cannot store stays pending with the reason', async () => {
+    phone.api.upload.mockRejectedValue(new ApiError(507, 'storage_unavailable', 'Disk full'));
+    await phone.sendFile();
+    const retryReason = await waitUntil(() => phone.select(selectOutboxItems)[0].retryReason);
+    expect(retryReason.code).toBe('storage_unavailable');
+    expect(phone.select(selectHasRefusedMessage)).toBe(false);
   });
 
   test('a stalled upload is sent after a restart', async () => {
@@ -122,6 +142,7 @@ describe('uploads', () => {
     await phone.sendText('Next');
     await phone.waitForSeq(1);
     expect(phone.select(selectOutboxItems)).toMatchObject([{ error: { code: 'photo_damaged' } }]);
+    expect(phone.select(selectHasRefusedMessage)).toBe(true);
   });
 
   test('a refused file can be retried', async () => {

@@ -6,10 +6,11 @@ import {
   seekNote,
 } from '../../../src/actions/chat/index.js';
 import { signOut } from '../../../src/actions/index.js';
-import { roomBlurred, roomFocused } from '../../../src/reducers/index.js';
+import { appBackgrounded, roomBlurred, roomFocused } from '../../../src/reducers/index.js';
 import {
   selectIsUnplayed,
   selectPlayback,
+  selectPlaybackSpeed,
   selectPositionMs,
 } from '../../../src/selectors/chat/index.js';
 import { createChatFixture, createDeferred, waitUntil } from './fixtures.js';
@@ -24,6 +25,8 @@ let notes;
 beforeEach(async () => {
   chat = createChatFixture();
   notes = [await chat.postVoiceNote(), await chat.postVoiceNote(), await chat.postVoiceNote()];
+  // Read notes are not prefetched, so each test controls their downloads.
+  chat.room.readSeqs[chat.ben.id] = notes.length;
   phone = await chat.startPhone(chat.ben);
   ({ player } = phone.device);
   phone.dispatch(roomFocused(chat.room.id));
@@ -92,6 +95,13 @@ test('the speed cycles through 1.5, 2 and 1', async () => {
   expect(player.setSpeed.mock.calls.flat()).toEqual([1.5, 2, 1]);
 });
 
+test("the next person does not inherit the previous one's speed", async () => {
+  await phone.dispatch(cyclePlaybackSpeed());
+  await phone.dispatch(signOut());
+  await phone.signInAs(chat.ana);
+  expect(phone.select(selectPlaybackSpeed)).toBe(1);
+});
+
 test('a note that finishes downloading late does not replace the one chosen after it', async () => {
   const download = createDeferred();
   phone.api.download.mockReturnValueOnce(download.promise);
@@ -110,6 +120,16 @@ test('a note that arrived live plays offline', async () => {
   expect(listPlayedUrls()).toEqual([note.mediaUrl]);
 });
 
+test('an unread note that arrived in a catch-up plays offline', async () => {
+  phone.device.setNetwork(false);
+  const note = await chat.postVoiceNote();
+  phone.device.setNetwork(true);
+  await waitUntil(() => phone.device.storedFiles.size > 0);
+  phone.api.download.mockRejectedValue(OFFLINE_ERROR);
+  await phone.dispatch(playNote(note));
+  expect(listPlayedUrls()).toEqual([note.mediaUrl]);
+});
+
 test('a note that cannot be fetched rejects and stays unplayed', async () => {
   phone.api.download.mockRejectedValue(OFFLINE_ERROR);
   await expect(phone.dispatch(playNote(notes[0]))).rejects.toBe(OFFLINE_ERROR);
@@ -118,6 +138,7 @@ test('a note that cannot be fetched rejects and stays unplayed', async () => {
 
 test.each([
   ['its room is closed', () => phone.dispatch(roomBlurred(chat.room.id))],
+  ['the app leaves the screen', () => phone.dispatch(appBackgrounded())],
   ['it is retracted', () => chat.server.retractMessage(notes[0])],
   ['the listener signs out', () => phone.dispatch(signOut())],
 ])('a note stops when %s', async (name, trigger) => {

@@ -15,6 +15,7 @@ jest.mock('@react-native-community/geolocation', () => ({ setRNConfiguration: je
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@react-native-documents/viewer', () => ({}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({}));
 jest.mock('idb-keyval', () => ({ createStore: jest.fn() }));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));

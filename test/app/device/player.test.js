@@ -7,10 +7,14 @@ import { clearFakeFileSystem, createFile } from './fakeFileSystem.js';
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('./fakeFileSystem.js').createFakeFileSystem()
 );
+jest.mock('@sayem314/react-native-keep-awake', () =>
+  jest.requireActual('./fakeKeepAwake.js').createFakeKeepAwake()
+);
 jest.mock('react-native-nitro-sound', () => ({
   Sound: jest.requireActual('./fakeSound.js').createFakeSound(),
 }));
 
+const { isKeepAwakeActive } = jest.requireMock('@sayem314/react-native-keep-awake');
 const DURATION_MS = 30_000;
 const handlers = { onProgress: jest.fn(), onEnd: jest.fn(), onInterrupt: jest.fn() };
 
@@ -90,4 +94,11 @@ test('a missing file rejects with audio_unplayable', async () => {
   await expect(startPlayer({ path: 'missing.m4a' })).rejects.toMatchObject({
     code: 'audio_unplayable',
   });
+});
+
+test('keep-awake is active from play until stop', async () => {
+  await startPlayer();
+  expect(isKeepAwakeActive()).toBe(true);
+  await player.stop();
+  expect(isKeepAwakeActive()).toBe(false);
 });

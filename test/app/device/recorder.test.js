@@ -9,11 +9,15 @@ import { clearFakeFileSystem } from './fakeFileSystem.js';
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('./fakeFileSystem.js').createFakeFileSystem()
 );
+jest.mock('@sayem314/react-native-keep-awake', () =>
+  jest.requireActual('./fakeKeepAwake.js').createFakeKeepAwake()
+);
 jest.mock('react-native-nitro-sound', () => ({
   Sound: jest.requireActual('./fakeSound.js').createFakeSound(),
 }));
 jest.mock('@react-native-documents/viewer', () => ({}));
 
+const { isKeepAwakeActive } = jest.requireMock('@sayem314/react-native-keep-awake');
 const onProgress = jest.fn();
 const onInterrupt = jest.fn();
 const startRecorder = () => recorder.start({ basePath: 'outbox/note', onProgress, onInterrupt });
@@ -111,4 +115,15 @@ describe('interruptions', () => {
     jest.advanceTimersByTime(10_000);
     expect(onInterrupt).toHaveBeenCalledTimes(1);
   });
+});
+
+test.each([
+  [[], true],
+  [['pause'], false],
+  [['pause', 'resume'], true],
+  [['stop'], false],
+])('after start and %j, keep-awake is %s', async (methodNames, expected) => {
+  await startRecorder();
+  for (const methodName of methodNames) await recorder[methodName]();
+  expect(isKeepAwakeActive()).toBe(expected);
 });

@@ -84,7 +84,8 @@ export const useAnchor = (roomId, initialSeq) => {
   const { awaitedSeq, highlightedSeq } = anchor;
 
   useBacklogListener(roomId, () => {
-    if (!highlightedSeq) setAnchor(createInitialAnchor(store.getState(), roomId, null));
+    const isAwaitingHighlighted = awaitedSeq && highlightedSeq;
+    if (!isAwaitingHighlighted) setAnchor(createInitialAnchor(store.getState(), roomId, null));
   });
 
   useEffect(() => {

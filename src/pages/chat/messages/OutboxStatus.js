@@ -19,7 +19,10 @@ export const useDiscardItem = item => {
   return async () => {
     const isConfirmed = await confirm({
       title: t('chat.discardMessageTitle'),
-      message: t('chat.discardMessageHint'),
+      message:
+        item.wasTransmitted && !item.error
+          ? t('chat.discardUnconfirmedHint')
+          : t('chat.discardMessageHint'),
       confirmLabel: t('common.discard'),
       cancelLabel: t('chat.keep'),
       isDestructive: true,
@@ -28,11 +31,10 @@ export const useDiscardItem = item => {
   };
 };
 
-/** The progress of an outbox item's file. Cancel asks first, unless the upload is in flight. */
+/** The progress of an outbox item's file. Cancel asks first, because it may be the only copy. */
 export const UploadStatus = ({ item }) => {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const { formatUploadProgress } = useChatFormats();
+  const { formatError, formatUploadProgress } = useChatFormats();
   const confirmDiscard = useDiscardItem(item);
   const progress = useSelector(state => selectUploadProgress(state, item.clientId));
   const isUploading = progress !== undefined;
@@ -60,13 +62,18 @@ export const UploadStatus = ({ item }) => {
         >
           <View style={[styles.progress, { width: `${percent}%` }]} />
         </View>
+        {item.retryReason && (
+          <Text variant="label" color="danger">
+            {t('chat.uploadDelayed', { reason: formatError(item.retryReason) })}
+          </Text>
+        )}
       </Column>
       <IconAction
         icon="x"
         size={20}
         color="text"
         label={t('chat.cancelSending')}
-        onPress={isUploading ? () => dispatch(discardOutboxItem(item)) : confirmDiscard}
+        onPress={confirmDiscard}
       />
     </Row>
   );
