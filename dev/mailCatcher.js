@@ -13,11 +13,11 @@ export const startMailCatcher = async (port = 0) => {
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
     closeTimeout: 100,
-    onData: async (stream, session, done) => {
-      const { to, subject, text, date } = await simpleParser(stream);
-      mails.push({ to: to.text, subject, text, date });
-      done();
-    },
+    onData: (stream, session, done) =>
+      simpleParser(stream).then(({ to, subject, text, date }) => {
+        mails.push({ to: to.text, subject, text, date });
+        done();
+      }, done),
   });
   smtpServer.on('error', error => console.warn(`Mail catcher: ${error.message}`));
   await once(smtpServer.listen(port, '127.0.0.1'), 'listening');

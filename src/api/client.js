@@ -91,7 +91,7 @@ export const createApi = ({ keychain, files }) => {
     signIn: async (serverUrl, path, body) => {
       const { accessToken, refreshToken, user } = await postPublic(serverUrl, path, body);
       const accountId = `${user.id}@${serverUrl}`;
-      const replaced = await findCredentials(accountId);
+      const replaced = await findCredentials(accountId).catch(noop);
       await credentialStore.set(accountId, { serverUrl, accessToken, refreshToken });
       if (replaced) logOut(replaced).catch(noop);
       return { accountId, user };
@@ -99,7 +99,7 @@ export const createApi = ({ keychain, files }) => {
 
     /** Revokes and forgets the tokens of each stored account for which `isUnused` is true. */
     revokeAccounts: async isUnused => {
-      const accounts = Object.entries(await credentialStore.getAll());
+      const accounts = Object.entries(await credentialStore.getAll().catch(() => ({})));
       const revocations = accounts
         .filter(([accountId]) => isUnused(accountId))
         .map(async ([accountId, credentials]) => {

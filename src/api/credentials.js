@@ -1,5 +1,7 @@
+import noop from 'lodash/noop.js';
 import omit from 'lodash/omit.js';
 
+import { ApiError } from '../../domain/index.js';
 import { createMutex } from '../utilities/index.js';
 
 /**
@@ -10,30 +12,32 @@ export const createCredentialStore = keychain => {
   const runExclusive = createMutex();
   let cache = null;
 
-  // An unreadable keychain leads to the sign-in page, and is read again on the next call.
+  // A failed read is not an empty keychain: that would sign the person out, perhaps while offline.
   const load = async () => {
-    cache ??= await keychain
-      .read()
-      .then(JSON.parse)
-      .catch(() => null);
-    return cache ?? {};
+    try {
+      cache ??= JSON.parse(await keychain.read()) ?? {};
+      return cache;
+    } catch (error) {
+      throw new ApiError(0, 'keychain_unreadable', `Keychain read failed: ${error.message}`);
+    }
   };
 
-  const update = getNext =>
-    runExclusive(async () => {
-      const next = getNext(await load());
-      await keychain.write(JSON.stringify(next));
-      cache = next;
-    });
+  const save = async all => {
+    await keychain.write(JSON.stringify(all));
+    cache = all;
+  };
 
   return {
     getAll: () => runExclusive(load),
-    set: (accountId, credentials) => update(all => ({ ...all, [accountId]: credentials })),
+    // A new sign-in replaces a value that still cannot be read.
+    set: (accountId, credentials) =>
+      runExclusive(async () => save({ ...(await load().catch(noop)), [accountId]: credentials })),
     /** Compare-and-swap, so a late response cannot undo a newer sign-in. A null `next` removes. */
     replace: (accountId, expected, next) =>
-      update(all => {
-        if (all[accountId]?.refreshToken !== expected.refreshToken) return all;
-        return next ? { ...all, [accountId]: next } : omit(all, [[accountId]]);
+      runExclusive(async () => {
+        const all = await load();
+        if (all[accountId]?.refreshToken !== expected.refreshToken) return;
+        await save(next ? { ...all, [accountId]: next } : omit(all, [[accountId]]));
       }),
   };
 };

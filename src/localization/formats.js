@@ -16,7 +16,7 @@ const createFormats = (language, timezone) => {
   const formatDate = memoize(
     (date, style = 'short') =>
       moment
-        .utc(date)
+        .utc(Date.parse(date))
         .locale(language)
         .format(t(`dateFormat.${style}`)),
     (date, style) => `${date} ${style}`

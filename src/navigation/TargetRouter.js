@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { useDevice } from '../hooks/index.js';
 import { SCREENS } from '../routes.js';
+import { useIsOverlayOpen } from '../widgets/index.js';
 import { TAB_PAGES } from './pageTable.js';
 import { selectStage } from './RootStack.js';
 import { useAccountLinks } from './useAccountLinks.js';
@@ -27,6 +28,8 @@ const openTarget = (navigation, { screen, params }) => {
 export const TargetRouter = ({ navigation }) => {
   const { notifications } = useDevice();
   const stage = useSelector(selectStage);
+  // A page would open underneath an open sheet.
+  const isOverlayOpen = useIsOverlayOpen();
   const [target, setTarget] = useState(null);
   const handledTargetRef = useRef(null);
 
@@ -34,9 +37,9 @@ export const TargetRouter = ({ navigation }) => {
   useEffect(() => notifications.subscribeToPresses(setTarget), [notifications]);
 
   useEffect(() => {
-    if (target === handledTargetRef.current || stage === 'firstSync') return;
+    if (target === handledTargetRef.current || stage === 'firstSync' || isOverlayOpen) return;
     handledTargetRef.current = target;
     openTarget(navigation, target);
-  }, [navigation, stage, target]);
+  }, [navigation, stage, target, isOverlayOpen]);
   return null;
 };

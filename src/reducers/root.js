@@ -1,8 +1,9 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import keyBy from 'lodash/keyBy.js';
-import { createMigrate, createTransform, getStoredState, persistReducer } from 'redux-persist';
+import { createMigrate, createTransform, persistReducer } from 'redux-persist';
 
 import { RESOURCES } from '../api/index.js';
+import { CACHE_PERSIST_CONFIG } from './cacheConfig.js';
 import { savedChatSlices, unsavedChatSlices } from './chat/index.js';
 import { STATE_MIGRATIONS, STATE_VERSION } from './migrations.js';
 import { queriesSlice } from './queries.js';
@@ -23,8 +24,7 @@ const workingSetTransform = createTransform(
 const TABLE_CONFIG = {
   whitelist: ['entities', 'isLoaded'],
   transforms: [workingSetTransform],
-  // A table is a copy of the server's records, so an unreadable one is pulled again.
-  getStoredState: config => getStoredState(config).catch(() => undefined),
+  ...CACHE_PERSIST_CONFIG,
 };
 
 /** Each saved slice and each entity table has a storage key of its own. */

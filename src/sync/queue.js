@@ -12,10 +12,16 @@ import {
   socketOpened,
   syncRequested,
 } from '../reducers/index.js';
-import { selectAccountId, selectIsLoaded, selectQueueItems } from '../selectors/index.js';
+import {
+  selectAccountId,
+  selectIsLoaded,
+  selectIsOffline,
+  selectQueueItems,
+} from '../selectors/index.js';
 import { coalesceCalls, getBackoffMs } from '../utilities/index.js';
 
 const REFUSAL_STATUSES = [403, 404, 413, 422];
+const MAX_SERVER_ERRORS_PER_ITEM = 3;
 
 // A failure blocks the later items that share one of these scopes with the failed item.
 const getScopes = ({ serverUrl, accountId, dependencyKey }) => ({
@@ -26,6 +32,7 @@ const getScopes = ({ serverUrl, accountId, dependencyKey }) => ({
 
 /** Sends the queue, oldest first, each item as its author. */
 export const startQueue = ({ dispatch, getState, listen, api, fetchers }) => {
+  const serverErrorCounts = new Map();
   let failureCount = 0;
   let retryTimer;
   let isStopped = false;
@@ -48,6 +55,13 @@ export const startQueue = ({ dispatch, getState, listen, api, fetchers }) => {
     }
   };
 
+  // An open socket shows that the server and its database are up, so the item itself causes the 500.
+  const isRefusal = (id, { status }) => {
+    if (status !== 500 || selectIsOffline(getState())) return REFUSAL_STATUSES.includes(status);
+    serverErrorCounts.set(id, (serverErrorCounts.get(id) ?? 0) + 1);
+    return serverErrorCounts.get(id) >= MAX_SERVER_ERRORS_PER_ITEM;
+  };
+
   /** Resolves to the scope that a failure blocks, or to null when the item is settled. */
   const sendItem = async item => {
     const { id } = item;
@@ -55,7 +69,7 @@ export const startQueue = ({ dispatch, getState, listen, api, fetchers }) => {
       await settleItem(item);
       return null;
     } catch (error) {
-      if (REFUSAL_STATUSES.includes(error.status)) {
+      if (isRefusal(id, error)) {
         dispatch(queueItemRejected({ id, status: 'refused', error: error.toJSON() }));
         return getScopes(item).dependency;
       }

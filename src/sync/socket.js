@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import {
+  appBackgrounded,
   appForegrounded,
   appStarted,
   frameReceived,
@@ -17,11 +18,14 @@ import { getBackoffMs } from '../utilities/index.js';
 
 // The server opens a socket before refusing it, so only a lasting one resets the backoff.
 const STABLE_CONNECTION_MS = 2000;
+// A suspended app's socket can die without a close event.
+const MAX_BACKGROUND_MS = 10_000;
 
 /** Keeps the signed-in person's socket open, and relays its frames as actions. */
 export const startSocket = ({ dispatch, getState, listen, api }) => {
   let current = null;
   let failureCount = 0;
+  let backgroundedAt = Infinity;
   let retryTimer;
 
   const disconnect = () => {
@@ -59,11 +63,22 @@ export const startSocket = ({ dispatch, getState, listen, api }) => {
     if (current !== attempt) attempt.socket?.close();
   };
 
-  listen({ matcher: isAnyOf(appStarted, signedIn, signedOut, networkChanged), effect: connect });
   listen({
-    matcher: isAnyOf(appForegrounded, syncRequested),
+    matcher: isAnyOf(appStarted, signedIn, signedOut, networkChanged, syncRequested),
+    effect: connect,
+  });
+  listen({
+    actionCreator: appBackgrounded,
+    effect: () => {
+      backgroundedAt = Date.now();
+    },
+  });
+  listen({
+    actionCreator: appForegrounded,
     effect: async () => {
-      if (getState().runtime.socketStatus === 'closed') await connect();
+      const mayBeDead = Date.now() - backgroundedAt > MAX_BACKGROUND_MS;
+      backgroundedAt = Infinity;
+      if (mayBeDead || getState().runtime.socketStatus === 'closed') await connect();
     },
   });
   listen({ actionCreator: frameSent, effect: ({ payload }) => current?.socket?.send(payload) });

@@ -1,9 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { CARD_STYLE, COLORS, SPACING } from '../globalStyles/index.js';
 import { useFormats } from '../hooks/index.js';
+import { selectAccountId } from '../selectors/index.js';
 import { Button } from './Button.js';
 import { DialogContext } from './contexts.js';
 import { Column, Row } from './Layout.js';
@@ -44,7 +46,11 @@ const Dialog = ({ title, message, confirmLabel, cancelLabel, isDestructive, onAn
 export const DialogProvider = ({ children }) => {
   const { t } = useTranslation();
   const { formatError } = useFormats();
+  const accountId = useSelector(selectAccountId);
   const [requests, setRequests] = useState([]);
+
+  // A question can name a resident, and its answer acts as the person who was asked.
+  useLayoutEffect(() => () => setRequests([]), [accountId]);
 
   const dialog = useMemo(() => {
     const openDialog = options =>

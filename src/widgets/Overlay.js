@@ -30,7 +30,7 @@ const Layer = ({ isCovered, children }) => (
 export const OverlayRoot = ({ dialog, toast, children }) => {
   const [modalCount, setModalCount] = useState(0);
   const [root] = useState(() => ({ setModalCount, backHandlers: new Set() }));
-  const topLayer = useMemo(() => ({ dialog, toast }), [dialog, toast]);
+  const topLayer = useMemo(() => ({ dialog, toast, modalCount }), [dialog, toast, modalCount]);
 
   return (
     <RootContext value={root}>
@@ -42,6 +42,8 @@ export const OverlayRoot = ({ dialog, toast, children }) => {
     </RootContext>
   );
 };
+
+export const useIsOverlayOpen = () => useContext(TopLayerContext).modalCount > 0;
 
 /** Gives Android's back button to the newest overlay, and closes a keyboard that could cover it. */
 export const useOverlayFocus = onBack => {

@@ -30,7 +30,7 @@ export const TextField = ({ label, icon, trailing, hasError = false, onBlur, sty
         placeholderTextColor={COLORS.softText}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, icon && styles.afterIcon, props.multiline && styles.multiline]}
         {...props}
       />
       {trailing}
@@ -62,7 +62,8 @@ export const SearchField = ({ value, onChange, label, ...props }) => {
 };
 
 const styles = StyleSheet.create({
-  box: INPUT_STYLE,
+  box: { ...INPUT_STYLE, gap: 0 },
+  afterIcon: { marginLeft: INPUT_STYLE.gap },
   focused: { borderColor: COLORS.accent },
   invalid: { borderColor: COLORS.danger },
   withTrailing: { paddingRight: 0 },

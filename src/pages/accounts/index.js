@@ -12,6 +12,7 @@ export { FacilitySetupPage } from './FacilitySetupPage.js';
 export { FirstSyncPage } from './FirstSyncPage.js';
 export { getNewPasswordField } from './ServerForm.js';
 export { SignOutButton } from './SignOutButton.js';
+export { useSignOut } from './useSignOut.js';
 
 export const signedOutPages = {
   [SCREENS.SIGN_IN]: SignInPage,

@@ -40,7 +40,6 @@ const selectPrompts = state =>
   PROMPTS.filter(
     ({ resource, permission, initialCount = 0 }) =>
       hasPermission(selectCurrentUser(state), permission) &&
-      resource in state.records &&
       selectIsLoaded(state, resource) &&
       selectRecords(state, resource).length <= initialCount
   );

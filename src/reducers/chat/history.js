@@ -5,7 +5,7 @@ import pickBy from 'lodash/pickBy.js';
 import { createTransform } from 'redux-persist';
 
 import { MAX_MESSAGE_PAGE_SIZE, MESSAGE_PAGE_SIZE } from '../../../domain/chat/index.js';
-import { CACHE_PERSIST_CONFIG } from './cacheConfig.js';
+import { CACHE_PERSIST_CONFIG } from '../cacheConfig.js';
 import {
   isAccountChange,
   messageReceived,

@@ -1,5 +1,5 @@
 import { activitySlice } from './activity.js';
-import { CACHE_PERSIST_CONFIG } from './cacheConfig.js';
+import { CACHE_PERSIST_CONFIG } from '../cacheConfig.js';
 import { HISTORY_PERSIST_CONFIG, historySlice } from './history.js';
 import { listeningSlice } from './listening.js';
 import { outboxSlice } from './outbox.js';

@@ -91,3 +91,16 @@ test('a token that could not be revoked is kept for another attempt', async () =
   await api.revokeAccounts(() => true);
   expect(await readKeychain()).toContain('refresh-1');
 });
+
+test('a failed keychain read does not sign the person out', async () => {
+  const { accountId, listeners, readKeychain } = await setUpApi({
+    '/shifts': () => createResponse(200, { items: [] }),
+  });
+  const read = jest.fn(readKeychain).mockRejectedValueOnce(new Error('E_INTERNAL_ERROR'));
+  const restartedApi = createApi({ keychain: { read } });
+  restartedApi.setListeners(listeners);
+  const getShifts = () => restartedApi.request(accountId, { path: '/shifts' });
+  await expect(getShifts()).rejects.toMatchObject({ code: 'keychain_unreadable' });
+  expect(await getShifts()).toEqual({ items: [] });
+  expect(listeners.onUnauthorized).not.toHaveBeenCalled();
+});

@@ -1,11 +1,10 @@
 import { ApiError } from '../../../domain/index.js';
 import { signOut } from '../../../src/actions/index.js';
-import { syncRequested } from '../../../src/reducers/index.js';
+import { queueItemSaved } from '../../../src/reducers/index.js';
 import { selectQueueItems, selectRecords, selectSyncStatus } from '../../../src/selectors/index.js';
 import { startApp, waitUntil } from '../support/app.js';
 import { createFaultyServer } from '../support/queue.js';
 
-const REFUSAL = { error: new ApiError(422, 'invalid_input', 'delta is invalid') };
 const OUTAGE = { error: new ApiError(503, 'server_error', 'Unavailable') };
 
 const startOffline = async () => {
@@ -75,20 +74,25 @@ test('the queue drains by itself after two 503s and a restart', async () => {
   expect(listDeltas()).toEqual([1, 2]);
 });
 
-test('a refused item holds back only the items that depend on it', async () => {
-  const { server, app, listDeltas } = await startOffline();
-  const sendRequest = server.api.request;
-  server.api.request = (accountId, request) =>
-    request.body?.delta === 1 ? Promise.reject(REFUSAL.error) : sendRequest(accountId, request);
-  await app.dispatch(server.enqueueTxn(1, 'gloves'));
-  await app.dispatch(server.enqueueTxn(2, 'gloves'));
-  for (const delta of [3, 4, 5]) await app.dispatch(server.enqueueTxn(delta, 'aprons'));
+test.each([422, 500])(
+  'an item that always gets %d holds back only its dependents',
+  async status => {
+    const { server, app, listDeltas } = await startOffline();
+    const sendRequest = server.api.request;
+    server.api.request = (accountId, request) =>
+      request.body?.delta === 1
+        ? Promise.reject(new ApiError(status, 'unknown', 'Refused'))
+        : sendRequest(accountId, request);
+    await app.dispatch(server.enqueueTxn(1, 'gloves'));
+    await app.dispatch(server.enqueueTxn(2, 'gloves'));
+    for (const delta of [3, 4, 5]) await app.dispatch(server.enqueueTxn(delta, 'aprons'));
 
-  app.device.setNetwork(true);
-  await waitUntil(() => listStatuses(app).length === 2);
-  expect(listDeltas()).toEqual([3, 4, 5]);
-  expect(listStatuses(app)).toEqual(['refused', 'waiting']);
-});
+    app.device.setNetwork(true);
+    await waitUntil(() => listStatuses(app).length === 2);
+    expect(listDeltas()).toEqual([3, 4, 5]);
+    expect(listStatuses(app)).toEqual(['refused', 'waiting']);
+  }
+);
 
 test('a conflict notice outlives a restart', async () => {
   const { server, app, restartApp } = await startOffline();
@@ -131,7 +135,7 @@ test("a colleague's item stays in view until its stored record is on the phone",
     shownCounts.push(listStatuses(app).length + selectRecords(app.getState(), 'supply-txns').length)
   );
   server.faults.length = 0;
-  app.dispatch(syncRequested());
+  app.dispatch(queueItemSaved());
   await waitUntil(() => listStatuses(app).length === 0);
   expect(Math.min(...shownCounts)).toBe(1);
 });
