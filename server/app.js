@@ -52,7 +52,7 @@ export const createApp = async ({ database, mailer, mediaStore, clock, settings 
     await database.raw('select 1');
     return { status: 'ok' };
   });
-  app.decorate('wardlark', { routes, socketEvents, runTask });
+  app.decorate('wardlark', { routes, socketEvents, runTask, createContext });
 
   const jobRunner = await startJobRunner({
     settings,

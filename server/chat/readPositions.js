@@ -40,5 +40,5 @@ export const createReadHandler = ({ createContext, queue }) => {
 export const listReadPositions = async (context, roomId) => {
   await assertMember(context, roomId);
   const members = context.db('chatActiveMembers').where({ roomId }).orderBy('userId');
-  return { items: await members.select('userId', 'readSeq as seq') };
+  return { items: await members.select('userId', 'readSeq as seq', 'joinedSeq') };
 };
