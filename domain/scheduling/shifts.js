@@ -25,7 +25,10 @@ export const isOverlapping = (first, second) =>
   first.start < second.end && second.start < first.end;
 
 /** Caches a function of a shift's times. Thousands of shifts share a few dozen pairs of them. */
-export const memoizeByTimes = getValue => memoize(getValue, ({ start, end }) => start + end);
+export const memoizeByTimes = getValue => {
+  const getValuesByEnd = memoize(start => memoize(end => getValue({ start, end })));
+  return ({ start, end }) => getValuesByEnd(start)(end);
+};
 
 export const getWallTimes = (shift, timezone) => ({
   date: getLocalDate(shift.start, timezone),
@@ -43,6 +46,10 @@ export const getShiftDates = (shift, timezone) => ({
 export const summarizeShift = shift => pick(shift, 'id', 'departmentId', 'role', 'start', 'end');
 
 export const isOvernight = ({ startTime, endTime }) => endTime < startTime;
+
+/** As in "23:00 – 07:00 +1". */
+export const formatWallTimes = times =>
+  `${times.startTime} – ${times.endTime}${isOvernight(times) ? ' +1' : ''}`;
 
 /** Early, late or night: what colours a shift. */
 export const getTimeOfDay = startTime => {

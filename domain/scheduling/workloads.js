@@ -1,6 +1,5 @@
 // The numeric forms of shifts and people that checkAssignment reads. Time zone work happens once,
 // here, so that a check is only comparisons.
-import groupBy from 'lodash/groupBy.js';
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
 
 import {
@@ -64,31 +63,33 @@ const listAbsences = ({ timeOff, sickReports }, { timezone }) =>
     return { userId, code, startMs: Date.parse(start), endMs: Date.parse(end) };
   });
 
+const createEmptyWorkload = (user, facility) => ({
+  userId: user.id,
+  active: user.active,
+  role: user.role,
+  departmentIds: user.departmentIds,
+  limitMinutes: getWeeklyLimitMinutes(user, facility),
+  minRestMs: facility.minRestHours * HOUR_MS,
+  maxConsecutiveDays: facility.maxConsecutiveDays,
+  absences: [],
+  slots: [],
+});
+
 /**
  * A Map from user id to that person's workload, which is plain data. `shifts` should span every
  * department and include drafts. `timeOff` and `sickReports` hold the pending and approved ones.
  */
 export const createWorkloads = ({ facility, users, shifts, timeOff, sickReports = [] }) => {
-  const assignedShifts = shifts.filter(shift => shift.status === 'assigned');
-  const shiftsByUser = groupBy(assignedShifts, 'assigneeId');
-  const absencesByUser = groupBy(listAbsences({ timeOff, sickReports }, facility), 'userId');
-  const getSlotWithSameTimes = memoizeByTimes(shift => toSlot(shift, facility));
-  const createSlot = shift => {
-    const { id, role, departmentId } = shift;
-    return { ...getSlotWithSameTimes(shift), id, role, departmentId };
-  };
-  const createWorkload = user => ({
-    userId: user.id,
-    active: user.active,
-    role: user.role,
-    departmentIds: user.departmentIds,
-    limitMinutes: getWeeklyLimitMinutes(user, facility),
-    minRestMs: facility.minRestHours * HOUR_MS,
-    maxConsecutiveDays: facility.maxConsecutiveDays,
-    absences: absencesByUser[user.id] ?? [],
-    slots: (shiftsByUser[user.id] ?? [])
-      .map(createSlot)
-      .sort((first, second) => first.startMs - second.startMs),
-  });
-  return new Map(users.map(user => [user.id, createWorkload(user)]));
+  const workloads = new Map(users.map(user => [user.id, createEmptyWorkload(user, facility)]));
+  for (const absence of listAbsences({ timeOff, sickReports }, facility)) {
+    workloads.get(absence.userId)?.absences.push(absence);
+  }
+
+  const getSlotTimes = memoizeByTimes(times => toSlot(times, facility));
+  for (const shift of shifts.filter(({ status }) => status === 'assigned')) {
+    const { id, role, departmentId, assigneeId } = shift;
+    workloads.get(assigneeId)?.slots.push({ ...getSlotTimes(shift), id, role, departmentId });
+  }
+  workloads.forEach(({ slots }) => slots.sort((first, second) => first.startMs - second.startMs));
+  return workloads;
 };

@@ -4,6 +4,7 @@ import { deleteOldNotices } from './notices.js';
 import { requestRoutes } from './requestRoutes.js';
 import { settingRoutes } from './settingRoutes.js';
 import { shiftRoutes } from './shiftRoutes.js';
+import { addDefaultShiftTypes } from './shiftTypes.js';
 
 export { saveDraftBatch } from './planning.js';
 export {
@@ -25,7 +26,7 @@ const defineTypeConflict = (field, description = field) => ({
 
 export const createSchedulingArea = () => ({
   routes: [...shiftRoutes, ...requestRoutes, ...settingRoutes],
-  hooks: { onUserChange: releaseDeactivatedUser },
+  hooks: { onFacilityChange: addDefaultShiftTypes, onUserChange: releaseDeactivatedUser },
   tasks: { closeExpiredRequests, deleteOldNotices },
   schedules: [
     { task: 'closeExpiredRequests', match: '* * * * *' },

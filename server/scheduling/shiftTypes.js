@@ -2,6 +2,12 @@ import { assertShiftLength, resolveShiftTimes } from '../../domain/scheduling/in
 import { getRecord, insertRecord, queryTable, updateRecord } from '../database/index.js';
 import { publishChange } from '../live/index.js';
 
+const DEFAULT_TYPES = [
+  { startTime: '07:00', endTime: '15:00', names: { en: 'Early', es: 'Mañana' } },
+  { startTime: '15:00', endTime: '23:00', names: { en: 'Late', es: 'Tarde' } },
+  { startTime: '23:00', endTime: '07:00', names: { en: 'Night', es: 'Noche' } },
+];
+
 const assertTypeLength = type =>
   assertShiftLength(resolveShiftTimes({ ...type, date: '1970-01-01' }, 'UTC'));
 
@@ -13,6 +19,15 @@ export const saveShiftType = async (context, fields, id = undefined) => {
     : insertRecord(context, 'shiftTypes', fields));
   await publishChange(context, 'shift-types', [type.id]);
   return type;
+};
+
+/** When a facility is first given a name, adds the default types in the caller's language. */
+export const addDefaultShiftTypes = async (context, { before, after }) => {
+  if (before.name || !after.name || (await queryTable(context, 'shiftTypes').first())) return;
+  for (const { names, ...times } of DEFAULT_TYPES) {
+    const name = names[context.user.language];
+    await saveShiftType(context, { ...times, name, code: name[0] });
+  }
 };
 
 /** Also deletes the type's minimums. Shifts keep their times. */

@@ -1,6 +1,7 @@
 import difference from 'lodash/difference.js';
 
 import { i18n } from '../localization/index.js';
+import { recordsWritten } from '../reducers/index.js';
 import { SCREENS } from '../routes.js';
 import { selectIsLoaded } from '../selectors/index.js';
 import { selectShiftIdsToCover } from '../selectors/scheduling/index.js';
@@ -26,8 +27,10 @@ export const startSickReportNotifications = ({ getState, listen, device: { notif
     effect: (action, { getOriginalState }) => {
       const shiftIds = selectShiftIdsToCover(getState());
       const previousIds = selectShiftIdsToCover(getOriginalState());
+      // A report that this phone has just recorded needs no notification.
+      const newIds = recordsWritten.match(action) ? [] : difference(shiftIds, previousIds);
       return Promise.all([
-        ...difference(shiftIds, previousIds).map(id => notifications.show(createNotification(id))),
+        ...newIds.map(id => notifications.show(createNotification(id))),
         ...difference(previousIds, shiftIds).map(id =>
           notifications.dismiss(getNotificationId(id))
         ),

@@ -36,5 +36,9 @@ export const toCellRows = rows => {
 /** False for a missing or empty cell, and for a placeholder such as "-" or "n/a". */
 export const hasValue = cell => Boolean(cell) && !/^([-–—.]*|n\/a)$/i.test(cell.text);
 
+/** True for a formula's error value, such as #REF!, #N/A or #¡VALOR!, also within a joined name. */
+export const hasErrorValue = cell =>
+  Boolean(cell) && /(^| )#(N\/[AD]|[¡¿]?[\p{Lu}/0]+[!?])( |$)/u.test(cell.text);
+
 export const getCell = (cells, column) =>
   cells[column - 1] ?? { text: '', row: cells[0].row, column };

@@ -3,6 +3,7 @@ import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 
 import { addDays, countDaysBetween, getWeekday, isDate, listDates } from '../../index.js';
+import { hasErrorValue } from './cells.js';
 import { DATE_LANGUAGES, DATE_ORDERS, parseDateParts } from './dateParts.js';
 
 const DAYS_PER_YEAR = 366;
@@ -55,6 +56,11 @@ const resolveDateOrder = (cells, { language, today, review }) => {
   return review.askQuestion('dateOrder', cell, { options: DATE_ORDERS });
 };
 
+const getProblemCode = cell => {
+  if (hasErrorValue(cell)) return 'error_value';
+  return cell.text ? 'invalid_date' : 'missing_date';
+};
+
 const askForDate = (cell, candidates, { today, review }) => {
   const [past, upcoming] = partition(candidates, date => date <= addDays(today, -7));
   const options = [...upcoming, ...past.reverse()];
@@ -84,7 +90,7 @@ export const readDates = (cells, { isGrid, today, review }) => {
       : narrowByYear(listCandidates(parts, today), parts, previous.date);
 
     if (candidates.length === 0) {
-      review.reportProblem(cell.text ? 'invalid_date' : 'missing_date', cell);
+      review.reportProblem(getProblemCode(cell), cell);
     } else {
       const isAmbiguous = candidates.length > 1 || (lacksMonth && !leftDate);
       const date = isAmbiguous ? askForDate(cell, candidates, { today, review }) : candidates[0];

@@ -12,7 +12,7 @@ export const IMPORT_LIMITS = {
   shiftCount: 5000,
   dayCount: 366,
 };
-export const MAX_RANGE_DAYS = 56;
+export const MAX_TOOL_RANGE_DAYS = 56;
 export const MAX_FILL_SHIFTS = 12_000;
 
 export const assertWithinLimit = (code, value, limit) => {

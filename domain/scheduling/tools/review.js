@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 
+import { hasErrorValue } from './cells.js';
 import { ANSWERS } from './schemas.js';
 
 const listByPosition = itemsByKey => sortBy([...itemsByKey.values()], ['row', 'column']);
@@ -36,4 +37,11 @@ export const createReview = (answers = []) => {
       questions: listByPosition(questions),
     }),
   };
+};
+
+/** Reports each of `cells` that has an error value. Returns whether any has. */
+export const reportErrorValues = (review, cells) => {
+  const errorCells = cells.filter(hasErrorValue);
+  for (const cell of errorCells) review.reportProblem('error_value', cell);
+  return errorCells.length > 0;
 };

@@ -1,6 +1,7 @@
 import { createSynonymLookup, hasValue } from './cells.js';
 import { readDates } from './dates.js';
 import { askForRole, createIdResolver, createNameMatcher, findRole } from './matching.js';
+import { reportErrorValues } from './review.js';
 import { ANSWERS } from './schemas.js';
 import { createTimesReader } from './shiftCodes.js';
 
@@ -53,6 +54,7 @@ export const resolveEntries = (
   };
 
   return entries.flatMap(entry => {
+    if (reportErrorValues(review, Object.values(entry))) return [];
     const assignee = resolveAssignee(entry);
     const timesList = assignee ? readTimes(entry) : [];
     if (timesList.length === 0) return [];

@@ -3,7 +3,7 @@ import pick from 'lodash/pick.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { getCell, hasValue } from './cells.js';
+import { getCell, hasErrorValue, hasValue } from './cells.js';
 import {
   assertColumn,
   findField,
@@ -61,6 +61,8 @@ const mergeDateCells = (upper, lower) => {
 const isHeadingRow = (dayCells, nameCell) => {
   const texts = dayCells.filter(hasValue).map(cell => cell.text);
   const hasName = hasValue(nameCell) && !findField(nameCell.text);
+  // Otherwise the rows below broken date formulas would take the previous table's dates.
+  if (!hasName && dayCells.some(hasErrorValue)) return true;
   const dateTexts = texts.filter(
     text => !(hasName && /^\d\d?([.,]\d+)?$/.test(text)) && isDateLike(text)
   );
@@ -92,12 +94,8 @@ export const readGrid = (cellRows, header) => {
   const dateRows = [dayColumns.map(column => getCell(header, column))];
   for (const cells of cellRows.slice(headingRow).filter(isDataRow)) {
     const fields = readFields(cells, columns);
-    if (
-      isHeadingRow(
-        dayColumns.map(column => getCell(cells, column)),
-        fields.name
-      )
-    ) {
+    const dayCells = dayColumns.map(column => getCell(cells, column));
+    if (isHeadingRow(dayCells, fields.name)) {
       const upperCells = headingRow === cells[0].row - 1 ? dateRows.pop() : [];
       const findUpperCell = column => upperCells.find(cell => cell.column === column);
       headingRow = cells[0].row;

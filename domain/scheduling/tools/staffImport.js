@@ -19,7 +19,7 @@ import {
 } from './columns.js';
 import { assertWithinLimit, IMPORT_LIMITS } from './limits.js';
 import { askForRole, createIdResolver, createNameMatcher, findRole } from './matching.js';
-import { createReview } from './review.js';
+import { createReview, reportErrorValues } from './review.js';
 import { ANSWERS } from './schemas.js';
 
 const STAFF_FIELDS = [
@@ -126,6 +126,7 @@ export const planStaffImport = ({ rows, answers }, { caller, users, departments,
   const seenEmails = new Set();
 
   const planRow = cells => {
+    if (reportErrorValues(review, Object.values(cells))) return null;
     const values = readValues(cells, review);
     if (!values) return null;
     if (seenEmails.has(values.email)) return review.reportProblem('duplicate_email', cells.email);

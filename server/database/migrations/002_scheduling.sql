@@ -12,18 +12,6 @@ create table shift_types (
 create unique index shift_types_name on shift_types (facility_id, lower(name));
 create unique index shift_types_code on shift_types (facility_id, lower(code));
 
-create function add_default_shift_types() returns trigger language plpgsql as $$
-begin
-  insert into shift_types (facility_id, name, code, start_time, end_time) values
-    (new.id, 'Early', 'E', '07:00', '15:00'),
-    (new.id, 'Late', 'L', '15:00', '23:00'),
-    (new.id, 'Night', 'N', '23:00', '07:00');
-  return null;
-end $$;
-
-create trigger default_shift_types after insert on facilities
-for each row execute function add_default_shift_types();
-
 create table staffing_minimums (
   id uuid primary key default gen_random_uuid(),
   facility_id uuid not null,

@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 
-import { CONTENT_MAX_WIDTH, SPACING } from '../../globalStyles/index.js';
+import { SPACING } from '../../globalStyles/index.js';
 import { Card, Column } from '../../widgets/index.js';
 
 // Leaves room inside the list's clipping bounds for the cards' shadows.
@@ -8,7 +8,7 @@ const SHADOW_MARGIN = SPACING.xs;
 
 /** A virtualized column of cards over a fixed `footer`, or the node `empty` without `items`. */
 export const CardList = ({ items, renderCard, empty, footer }) => (
-  <Column grow style={styles.column}>
+  <Column grow>
     <FlatList
       data={items}
       renderItem={({ item }) => renderCard(item)}
@@ -24,7 +24,6 @@ export const CardList = ({ items, renderCard, empty, footer }) => (
 );
 
 const styles = StyleSheet.create({
-  column: { maxWidth: CONTENT_MAX_WIDTH },
   list: { margin: -SHADOW_MARGIN },
   content: { gap: SPACING.md, padding: SHADOW_MARGIN },
 });

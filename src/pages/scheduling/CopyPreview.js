@@ -48,7 +48,7 @@ export const CopyPreview = ({ plan: { items, existingCount, invalidLengthCount }
           existingCount > 0 && t('scheduling.preview.existing', { count: existingCount }),
           invalidLengthCount > 0 &&
             t('scheduling.preview.invalidLength', { count: invalidLengthCount }),
-          items.length > 0 && t('scheduling.preview.undoHint')
+          t(items.length > 0 ? 'scheduling.preview.undoHint' : 'scheduling.preview.nothingHint')
         )}
       />
       <ItemList

@@ -7,11 +7,11 @@ import { usePermission } from '../../hooks/index.js';
 import { selectCurrentUser, selectDepartments } from '../../selectors/index.js';
 import { Icon, OptionSheet, Row, Text, Touchable } from '../../widgets/index.js';
 
-/** The props of DepartmentPicker. The choice starts at one of the person's own departments. */
-export const useDepartmentChoice = () => {
+/** The props of DepartmentPicker. Without `initialId`, it starts at one of the user's own. */
+export const useDepartmentChoice = (initialId = null) => {
   const { departmentIds } = useSelector(selectCurrentUser);
   const allDepartments = useSelector(selectDepartments);
-  const [selectedId, onSelect] = useState(null);
+  const [selectedId, onSelect] = useState(initialId);
   const ownDepartments = allDepartments.filter(({ id }) => departmentIds.includes(id));
   const departments = usePermission('shifts.manage') ? allDepartments : ownDepartments;
   const department =

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -32,11 +32,18 @@ export const SchedulePage = ({ navigation, route }) => {
 
   const view = route.params?.view ?? (canManage ? 'week' : 'mine');
   const weekStart = getWeekStart(shownDate ?? today, firstWeekday);
-  const week = { departmentId: departmentChoice.department?.id, weekStart };
-  const showsGrid = view === 'week' && Boolean(week.departmentId);
-  const isPlanning = showsGrid && canManage;
-  const weekButtons = isPlanning && <WeekButtons {...week} isWide={isWide} />;
-  const weekControls = showsGrid && (
+  const departmentId = departmentChoice.department?.id;
+  const hasWeekControls = view === 'week' && Boolean(departmentId);
+
+  // The controls respond to a tap first, and the content follows in an interruptible render.
+  const contentView = useDeferredValue(view);
+  const week = {
+    departmentId: useDeferredValue(departmentId),
+    weekStart: useDeferredValue(weekStart),
+  };
+  const showsGrid = contentView === 'week' && Boolean(week.departmentId);
+  const weekButtons = showsGrid && canManage && <WeekButtons {...week} isWide={isWide} />;
+  const weekControls = hasWeekControls && (
     <Row justify="space-between" style={!isWide && styles.weekControls}>
       <DepartmentPicker {...departmentChoice} />
       <WeekPager
@@ -55,7 +62,9 @@ export const SchedulePage = ({ navigation, route }) => {
       actions={
         <>
           {isWide && weekControls}
-          {isPlanning && <WeekMenu {...week} />}
+          {hasWeekControls && canManage && (
+            <WeekMenu departmentId={departmentId} weekStart={weekStart} />
+          )}
         </>
       }
     >
@@ -70,12 +79,12 @@ export const SchedulePage = ({ navigation, route }) => {
         {isWide && weekButtons}
       </Row>
       {!isWide && weekControls}
-      <ResourceLoadState resource={view === 'requests' ? 'shift-requests' : 'shifts'}>
-        {view === 'mine' && <OwnShiftsView />}
-        {view === 'week' &&
+      <ResourceLoadState resource={contentView === 'requests' ? 'shift-requests' : 'shifts'}>
+        {contentView === 'mine' && <OwnShiftsView />}
+        {contentView === 'week' &&
           (showsGrid ? <WeekView {...week} isWide={isWide} /> : <NoDepartments />)}
-        {view === 'open' && <OpenShiftsView />}
-        {view === 'requests' && <RequestsView />}
+        {contentView === 'open' && <OpenShiftsView />}
+        {contentView === 'requests' && <RequestsView />}
       </ResourceLoadState>
       {!isWide && weekButtons}
     </Page>

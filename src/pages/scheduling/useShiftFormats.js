@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { addDays } from '../../../domain/index.js';
-import { findShiftType, getWallTimes, isOvernight } from '../../../domain/scheduling/index.js';
+import { findShiftType, formatWallTimes, getWallTimes } from '../../../domain/scheduling/index.js';
 import { useFormats } from '../../hooks/index.js';
 import { selectDepartmentsById, selectTimezone, selectUsersById } from '../../selectors/index.js';
 import { selectShiftTypes } from '../../selectors/scheduling/index.js';
@@ -15,9 +15,6 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 /** ISO weekdays in the order of the facility's week. */
 export const listWeekdays = firstWeekday =>
   Array.from({ length: 7 }, (_, index) => ((firstWeekday - 1 + index) % 7) + 1);
-
-export const formatWallTimes = times =>
-  `${times.startTime} – ${times.endTime}${isOvernight(times) ? ' +1' : ''}`;
 
 /** useFormats, with the texts for shifts, people, and blocks and warnings. */
 export const useShiftFormats = () => {
@@ -33,12 +30,14 @@ export const useShiftFormats = () => {
     const formatShiftTimes = shift => formatWallTimes(getWallTimes(shift, timezone));
     const getUserName = id => usersById[id]?.name ?? '';
     const getDepartmentName = id => departmentsById[id]?.name;
-    const formatFinding = ({ code, minutes = 0, limitMinutes = 0, dayCount }) =>
-      t([`scheduling.findingDetail.${code}`, `scheduling.finding.${code}`], {
+    const formatFinding = ({ code, minutes = 0, limitMinutes = 0, dayCount }) => {
+      if (code === 'short_rest' && minutes === 0) return t('scheduling.noRest');
+      return t([`scheduling.findingDetail.${code}`, `scheduling.finding.${code}`], {
         hours: formatHours(minutes),
         limit: formatHours(limitMinutes),
         dayCount,
       });
+    };
 
     return {
       ...formats,
@@ -56,7 +55,9 @@ export const useShiftFormats = () => {
         joinDetails(shiftTypes.find(({ id }) => id === shiftTypeId)?.name, t(`roles.${role}`)),
       formatFindings: findings => joinDetails(...findings.map(formatFinding)),
       formatWeek: weekStart => formats.formatDateRange(weekStart, addDays(weekStart, 6)),
-      formatWeekday: weekday => formats.formatDate(addDays(REFERENCE_SUNDAY, weekday), 'weekday'),
+      formatWeekday: (weekday, style = 'weekdayName') =>
+        formats.formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
+      formatWeekdayInitial: weekday => t('scheduling.weekdayInitials')[weekday - 1],
       formatWorkload: (minutes, limitMinutes) =>
         t('scheduling.workload', { hours: formatHours(minutes), limit: formatHours(limitMinutes) }),
     };

@@ -1,3 +1,4 @@
+export * from './candidates.js';
 export * from './notices.js';
 export * from './requests.js';
 export * from './shifts.js';

@@ -6,6 +6,7 @@ import sumBy from 'lodash/sumBy.js';
 
 import { addDays, getInstantRange, listDates } from '../../../domain/index.js';
 import {
+  findShiftType,
   getShiftMinutes,
   getWallTimes,
   getWeeklyLimitMinutes,
@@ -40,27 +41,45 @@ const selectNearbyShifts = createSelector(
 // An entry is a shift as the grid shows it. A night from the previous week is carried over into
 // the first day, but its hours are not counted again.
 const selectWeekEntries = createSelector(
-  [selectNearbyShifts, selectSickShiftIds, selectDepartmentId, selectWeekDates, selectTimezone],
-  (shifts, sickShiftIds, departmentId, dates, timezone) => {
-    const getTimes = memoizeByTimes(shift => getWallTimes(shift, timezone));
-    return sortBy(shifts, 'start', 'id')
-      .map(shift => ({ shift, ...getTimes(shift) }))
-      .filter(({ date }) => date <= dates.at(-1))
-      .map(entry => ({
-        ...entry,
-        dayIndex: Math.max(0, dates.indexOf(entry.date)),
-        isCarriedOver: entry.date < dates[0],
-        isElsewhere: entry.shift.departmentId !== departmentId,
-        isSick: sickShiftIds.includes(entry.shift.id),
+  [
+    selectNearbyShifts,
+    selectSickShiftIds,
+    selectShiftTypes,
+    selectDepartmentId,
+    selectWeekDates,
+    selectTimezone,
+  ],
+  (shifts, sickShiftIds, shiftTypes, departmentId, dates, timezone) => {
+    const describeTimes = memoizeByTimes(shift => {
+      const times = getWallTimes(shift, timezone);
+      const isCarriedOver = times.date < dates[0];
+      return {
+        ...times,
+        isCarriedOver,
+        dayIndex: isCarriedOver ? 0 : dates.indexOf(times.date),
+        minutes: isCarriedOver ? 0 : getShiftMinutes(shift),
+        typeName: findShiftType(shiftTypes, times)?.name,
+      };
+    });
+    return shifts
+      .filter(shift => describeTimes(shift).dayIndex >= 0)
+      .map(shift => ({
+        ...describeTimes(shift),
+        shift,
+        isElsewhere: shift.departmentId !== departmentId,
+        isSick: sickShiftIds.includes(shift.id),
       }));
   }
 );
+
+const compareByStart = (first, second) =>
+  Date.parse(first.shift.start) - Date.parse(second.shift.start);
 
 const listCells = (dates, entries, timeOff = []) =>
   dates.map((date, dayIndex) => ({
     date,
     dayIndex,
-    entries: entries.filter(entry => entry.dayIndex === dayIndex),
+    entries: entries.filter(entry => entry.dayIndex === dayIndex).sort(compareByStart),
     timeOff: timeOff.find(({ from, to }) => from <= date && date <= to),
   }));
 
@@ -76,7 +95,7 @@ export const selectWeekRows = createSelector(
     state => selectCurrentUser(state)?.id,
   ],
   (entries, users, timeOff, departmentId, dates, facility, currentUserId) => {
-    const entriesByUser = groupBy(entries, 'shift.assigneeId');
+    const entriesByUser = groupBy(entries, entry => entry.shift.assigneeId);
     const timeOffByUser = groupBy(timeOff, 'userId');
     const openEntries = entries.filter(entry => !entry.shift.assigneeId && !entry.isElsewhere);
 
@@ -90,9 +109,7 @@ export const selectWeekRows = createSelector(
         user,
         isCurrentUser: user.id === currentUserId,
         limitMinutes: getWeeklyLimitMinutes(user, facility),
-        minutes: sumBy(userEntries, entry =>
-          entry.isCarriedOver ? 0 : getShiftMinutes(entry.shift)
-        ),
+        minutes: sumBy(userEntries, 'minutes'),
         cells: listCells(dates, userEntries, timeOffByUser[user.id]),
       };
     };
@@ -140,9 +157,23 @@ export const selectWeekShortfalls = createSelector(
     plan.minimums.length > 0 ? listShortfalls({ ...plan, sickShiftIds }) : null
 );
 
-const selectMissingShifts = createSelector([selectCoverPlan], planMissingShifts);
+/** The department's shifts in and around the week that are open or whose assignee is sick. */
+export const selectUnstaffedShifts = createSelector(
+  [selectCoverPlan, selectSickShiftIds],
+  ({ shifts }, sickShiftIds) =>
+    sortBy(
+      shifts.filter(({ id, status }) => status === 'open' || sickShiftIds.includes(id)),
+      'start'
+    )
+);
 
-export const selectMissingShiftCount = createSelector(
+const selectMissingShifts = createSelector(
+  [selectCoverPlan, selectWeekShortfalls],
+  (plan, shortfalls) => (shortfalls?.length > 0 ? planMissingShifts(plan) : [])
+);
+
+/** The open shifts that the minimums still call for. */
+export const selectUpcomingMissingShifts = createSelector(
   [selectMissingShifts, selectNow],
-  (shifts, now) => shifts.filter(shift => shift.end > now).length
+  (shifts, now) => shifts.filter(shift => shift.end > now)
 );

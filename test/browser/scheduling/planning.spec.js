@@ -73,6 +73,8 @@ test('a manager plans and publishes a week, and staff get it live', async ({
     await phone.fill('Number of weeks', '1');
     await checkScreen(phone, 'scheduling-repeat');
     await phone.tap('Preview');
+    await phone.expectText('This adds 1 draft');
+    await checkScreen(phone, 'scheduling-repeat-preview');
     await phone.tap('Add 1 draft');
   });
 
@@ -123,6 +125,7 @@ test("a new shift type's minimum shows as a shortfall and becomes an open shift"
   await phone.tap('Add shift type');
   const typeFields = { Name: 'Twilight', Code: 'T', Start: '17:00', End: '21:30' };
   for (const [label, text] of Object.entries(typeFields)) await phone.fill(label, text);
+  await checkScreen(phone, 'scheduling-type');
   await phone.tap('Save');
   await phone.expectText('17:00 – 21:30');
   await checkScreen(phone, 'scheduling-types');
@@ -130,15 +133,20 @@ test("a new shift type's minimum shows as a shortfall and becomes an open shift"
   await phone.tap('Back');
   await phone.tap(/^Minimum staffing/);
   await phone.tap(/^Twilight/);
-  await phone.tap('One more: Fri');
+  await phone.tap('One more: Friday');
+  await phone.tap('One more: Saturday');
   await checkScreen(phone, 'scheduling-minimum');
   await phone.tap('Save');
-  await expect(phone.getByRole('button', 'Twilight 0 0 0 0 1 0 0')).toBeVisible();
+  await expect(phone.getByRole('button', 'Twilight 0 0 0 0 1 1 0')).toBeVisible();
   await checkScreen(phone, 'scheduling-minimums');
 
   await phone.tap('Back');
   await phone.tap('Back');
   await phone.openTab('Schedule');
+  await phone.tap('Cover, Sat 9 Oct, 1 nurse short');
+  await phone.tap('Add open shifts for this day');
+  await phone.expectText('Open shift');
+  await phone.tap('Close');
   await phone.tap('Add 1 open shift');
   await expect(
     phone.getByRole('button', 'Open, Fri 8 Oct, 17:00 – 21:30, Nurse, Draft')
@@ -146,6 +154,9 @@ test("a new shift type's minimum shows as a shortfall and becomes an open shift"
   await checkScreen(phone, 'scheduling-week');
   await phone.tap('Cover, Fri 8 Oct, 1 nurse short');
   await phone.expectText('Needs 1. Short 17:00 – 21:30');
+  await checkScreen(phone, 'scheduling-shortfall');
+  await phone.tap('17:00 – 21:30 · Nurse Open shift');
+  await expect(phone.getByRole('button', 'Assign Ana Silva')).toBeVisible();
 });
 
 test("the grid follows the facility's first weekday and a person's weekly hours", async ({
@@ -165,6 +176,7 @@ test("the grid follows the facility's first weekday and a person's weekly hours"
   await checkScreen(phone, 'scheduling-hours');
   await phone.tap(/^Ana Silva/);
   await phone.fill('Weekly hours', '22.5');
+  await checkScreen(phone, 'scheduling-person-hours');
   await phone.tap('Save');
   await phone.tap('Back');
   await phone.tap('Back');

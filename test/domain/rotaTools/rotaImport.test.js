@@ -139,3 +139,28 @@ test('any arrangement of cells gives a plan or an API error', () => {
   });
   fc.assert(property, { seed: 3, numRuns: 400 });
 });
+
+for (const text of ['#REF!', '#N/A', '#DIV/0!', '#NAME?', '#¡VALOR!']) {
+  test(`a shift cell with ${text} is a problem at that cell`, () => {
+    const { problems, shifts } = planImport(['Name|2027-10-04|2027-10-05', `Wen Zhao|E|${text}`]);
+    assert.deepEqual(problems, [['error_value', 2, 3]]);
+    assert.deepEqual(shifts, ['wen 2027-10-04 07:00 15:00']);
+  });
+}
+
+test('an error value in place of a name does not become an open shift', () => {
+  const { problems, shifts } = planImport([LIST_HEADER, '2027-10-04|07:00|15:00|#REF!']);
+  assert.deepEqual(problems, [['error_value', 2, 4]]);
+  assert.deepEqual(shifts, []);
+});
+
+test("a table headed by error values does not take the previous table's dates", () => {
+  const { problems, shifts } = planImport([
+    'Name|2027-10-04',
+    'Wen Zhao|E',
+    'Name|#REF!',
+    'Wen Zhao|N',
+  ]);
+  assert.deepEqual(problems, [['error_value', 3, 2]]);
+  assert.deepEqual(shifts, ['wen 2027-10-04 07:00 15:00']);
+});

@@ -103,8 +103,8 @@ test('the wall rows show shifts, time off and counted open shifts', () => {
   assert.deepEqual(
     rows.map(({ title, cells }) => [title, ...cells.map(formatCell)]),
     [
-      ['Łucja', '23:00–07:00 +1 Night', '', 'Time off'],
-      ['Open shifts', '23:00–07:00 +1 2 × Nurse', '', ''],
+      ['Łucja', '23:00 – 07:00 +1 Night', '', 'Time off'],
+      ['Open shifts', '23:00 – 07:00 +1 2 × Nurse', '', ''],
     ]
   );
 });

@@ -25,6 +25,7 @@ const CSV_FORMS = {
   'a byte order mark and mixed line ends': '\uFEFFName,Role\r\nInés Duarte,Nurse\r\r\n',
   'quotes and stray spaces': '" Name ","Role"\n"Inés\u00A0\nDuarte", Nurse',
   'decomposed accents': 'Name,Role\nIne\u0301s Duarte,Nurse',
+  'UTF-16 text': Buffer.from('\uFEFFName\tRole\r\nInés Duarte\tNurse', 'utf16le'),
   'trailing separators': 'Name,Role,,\nInés Duarte,Nurse,,\n,,,\n',
 };
 
@@ -58,6 +59,21 @@ test("a workbook's dates, times, durations and numbers become text", async () =>
   ]);
 });
 
+const FORMULA_CELLS = [
+  ['an error value', '<c r="A2" t="e"><f>Z9</f><v>#REF!</v></c>', '#REF!'],
+  ['no stored result', '<c r="A2"><f>Z9</f><v></v></c>', '#N/A'],
+  ['an empty result', '<c r="A2" t="str"><f>""</f><v></v></c>', ''],
+  ['a numeric result', '<c r="A2"><f>5*8</f><v>40</v></c>', '40'],
+];
+
+for (const [name, cellXml, expectedText] of FORMULA_CELLS) {
+  test(`a formula with ${name} reads as "${expectedText}"`, async () => {
+    const rowXml = `<row r="2">${cellXml}<c r="B2"/><c r="C2"><v>1</v></c></row>`;
+    const workbook = await createEditedWorkbook(xml => xml.replace('</row>', `</row>${rowXml}`));
+    assert.deepEqual(await parseRows(workbook), [['Name'], [expectedText, '', '1']]);
+  });
+}
+
 test('an uploaded workbook answers with every sheet that has content', async () => {
   const workbook = await createWorkbook([
     { sheet: 'Blank', data: [[null]] },
@@ -70,17 +86,10 @@ test('an uploaded workbook answers with every sheet that has content', async () 
   ]);
 });
 
-const REFUSED_FILES = [
+const UNREADABLE_FILES = [
   ['an empty file', '', 422, 'empty_spreadsheet'],
   ['Windows-1252 text', Buffer.from('Name\nInés', 'latin1'), 422, 'not_utf8'],
-  ['an unclosed quote', 'Name,Role\n"Wen,Nurse\nSam,Nurse', 422, 'unbalanced_quote'],
-  [
-    'a ZIP archive that is no workbook',
-    zipSync({ 'a.txt': strToU8('a') }),
-    422,
-    'invalid_workbook',
-  ],
-  ['a file over 2 MB', Buffer.alloc(2 * 1024 * 1024 + 1, 'a'), 413, 'spreadsheet_too_large'],
+  ['a ZIP archive of text', zipSync({ 'a.txt': strToU8('a') }), 422, 'invalid_workbook'],
   ['a sheet of 6,001 rows', 'a\n'.repeat(6001), 413, 'too_many_rows'],
   ['a sheet of 401 columns', 'a,'.repeat(401), 413, 'too_many_columns'],
   [
@@ -89,21 +98,29 @@ const REFUSED_FILES = [
     413,
     'workbook_too_large',
   ],
+];
+
+for (const [name, content, status, code] of UNREADABLE_FILES) {
+  test(`${name} is refused with ${code}`, async () => {
+    await assert.rejects(parseRows(content), { status, code });
+  });
+}
+
+const REFUSED_UPLOADS = [
+  ['an unclosed quote', 'Name,Role\n"Wen,Nurse\nSam,Nurse', 422, 'unbalanced_quote'],
+  ['over 2 MB', Buffer.alloc(2 * 1024 * 1024 + 1, 'a'), 413, 'spreadsheet_too_large'],
   [
-    'a small workbook with a value in the last possible cell',
+    'a value in the last possible cell',
     await createEditedWorkbook(xml =>
-      xml.replace(
-        '</sheetData>',
-        '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>'
-      )
+      xml.replace('</row>', '</row><row r="1048576"><c r="XFD1048576"><v>1</v></c></row>')
     ),
     413,
     'workbook_too_large',
   ],
 ];
 
-for (const [name, content, status, code] of REFUSED_FILES) {
-  test(`${name} is refused with ${code}`, async () => {
+for (const [name, content, status, code] of REFUSED_UPLOADS) {
+  test(`an upload with ${name} is refused with ${code}`, async () => {
     await assert.rejects(uploadSpreadsheet(admin, content), { status, code });
   });
 }

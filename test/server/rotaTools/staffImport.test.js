@@ -135,3 +135,8 @@ test('a manager cannot import staff', async () => {
     status: 403,
   });
 });
+
+test('an error value is not taken for a name', async () => {
+  const { problems } = await previewStaff([['#REF!', generateEmail('wen'), 'Nurse']]);
+  assert.deepEqual(problems, [{ code: 'error_value', text: '#REF!', row: 2, column: 1 }]);
+});

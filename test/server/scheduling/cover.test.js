@@ -43,7 +43,7 @@ test('a sickness report mails the managers without naming the person', async () 
   const { manager, ana, addShift, waitForMail } = await createRota(server);
   await reportSick(ana, await addShift(ana, '2027-10-02'));
   const { text } = await waitForMail(manager, 'A shift needs cover');
-  assert.match(text, /Sat 2 Oct, 07:00–15:00, Maple wing/);
+  assert.match(text, /Sat 2 Oct, 07:00 – 15:00, Maple wing/);
   assert.doesNotMatch(text, /Ana/);
 });
 

@@ -92,8 +92,8 @@ test('publishing gives each person one notice and one mail of their shifts', asy
   );
   const { text } = await waitForMail(ana, 'Your shifts have changed');
   assert.deepEqual(text.split('\n\n')[0].split('\n'), [
-    'New: Mon 4 Oct, 07:00–15:00, Maple wing',
-    'New: Tue 5 Oct, 23:00–07:00 +1, Maple wing',
+    'New: Mon 4 Oct, 07:00 – 15:00, Maple wing',
+    'New: Tue 5 Oct, 23:00 – 07:00 +1, Maple wing',
   ]);
 });
 

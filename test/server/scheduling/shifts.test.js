@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 
 import times from 'lodash/times.js';
 
-import { startTestServer } from '../../support/server.js';
+import { generateEmail, startTestServer } from '../../support/server.js';
 import { createRota, getShiftTimes } from './support.js';
 
 const server = await startTestServer();
@@ -140,6 +140,19 @@ test('a new facility has Early, Late and Night', async () => {
   const { ana } = await createRota(server);
   const names = (await ana.get('/shift-types')).items.map(({ name }) => name);
   assert.deepEqual(names, ['Early', 'Late', 'Night']);
+});
+
+test('a facility set up in Spanish has Spanish shift types', async () => {
+  const email = generateEmail('admin');
+  await server.inviteAdmin(email);
+  const admin = await server.acceptInvite(email, 'Rosa Ibáñez');
+  await admin.patch('/profile', { language: 'es' });
+  await admin.patch('/facility', { name: 'Los Olivos', timezone: 'Europe/Madrid' });
+  const { items } = await admin.get('/shift-types');
+  assert.deepEqual(
+    items.map(({ code, name }) => `${code} ${name}`),
+    ['M Mañana', 'T Tarde', 'N Noche']
+  );
 });
 
 test('a shift type over 16 hours is refused', async () => {

@@ -78,3 +78,16 @@ test("another facility's ids get 404", async () => {
   ];
   for (const call of calls) await assert.rejects(call, { status: 404 });
 });
+
+test("a trade for a sick colleague's shift does not disclose their report", async () => {
+  const { ana, ben, addShift } = await createRota(server);
+  const [anaShift, benShift] = [
+    await addShift(ana, '2027-10-04'),
+    await addShift(ben, '2027-10-05'),
+  ];
+  await postRequest(ben, 'drop', benShift, { sick: true });
+  await assert.rejects(
+    postRequest(ana, 'swap', anaShift, { targetUserId: ben.id, targetShiftId: benShift.id }),
+    { code: 'shift_unavailable', message: 'targetShiftId is not available for a trade' }
+  );
+});

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { usePermission } from '../../../hooks/index.js';
+import { selectCurrentUser } from '../../../selectors/index.js';
 import { Card, Column, Icon, Row, Tag, Text } from '../../../widgets/index.js';
 import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
 import { CancelTimeOffButton, DecisionButtons, PartyButtons } from './RequestButtons.js';
@@ -10,12 +12,16 @@ import { useRequestTexts } from './useRequestTexts.js';
 const Consent = ({ request: { acceptedAt, targetUserId } }) => {
   const { t } = useTranslation();
   const name = useShiftFormats().getUserName(targetUserId);
+  const isAsked = useSelector(selectCurrentUser).id === targetUserId;
+  if (isAsked && !acceptedAt) return null;
+
   const color = acceptedAt ? 'good' : 'caution';
+  const acceptedKey = isAsked ? 'scheduling.youAccepted' : 'scheduling.accepted';
   return (
     <Row gap="xs">
       <Icon name={acceptedAt ? 'circle-check' : 'hourglass'} size={14} color={color} />
       <Text variant="label" color={color}>
-        {t(acceptedAt ? 'scheduling.accepted' : 'scheduling.unanswered', { name })}
+        {t(acceptedAt ? acceptedKey : 'scheduling.unanswered', { name })}
       </Text>
     </Row>
   );

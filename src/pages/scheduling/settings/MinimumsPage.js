@@ -22,13 +22,13 @@ import { MinimumSheet } from './MinimumSheet.js';
 const STAFFED_ROLES = ['nurse', 'care_staff', 'manager'];
 const NO_COUNTS = Array(7).fill(0);
 
-export const MinimumsPage = ({ navigation }) => {
+export const MinimumsPage = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { formatWeekday } = useShiftFormats();
+  const { formatWeekdayInitial } = useShiftFormats();
   const { firstWeekday } = useSelector(selectFacility);
   const shiftTypes = useSelector(selectShiftTypes);
   const minimums = useSelector(selectMinimums);
-  const departmentChoice = useDepartmentChoice();
+  const departmentChoice = useDepartmentChoice(route.params?.departmentId);
   const [role, setRole] = useState(STAFFED_ROLES[0]);
   const [editedMinimum, setEditedMinimum] = useState(null);
   const title = t('scheduling.minimums.title');
@@ -47,7 +47,7 @@ export const MinimumsPage = ({ navigation }) => {
     { key: 'type', title: t('scheduling.shiftType'), isStrong: true, render: ({ name }) => name },
     ...listWeekdays(firstWeekday).map(weekday => ({
       key: weekday,
-      title: formatWeekday(weekday)[0].toUpperCase(),
+      title: formatWeekdayInitial(weekday),
       width: 22,
       align: 'right',
       render: ({ minimum }) => minimum.counts[weekday - 1],

@@ -10,7 +10,8 @@ const LINKS = [
   { screen: SCREENS.STAFF_HOURS, icon: 'contact', topic: 'staffHours' },
 ];
 
-export const RotaSettingsPage = ({ navigation }) => {
+/** Passes the route's optional `departmentId` on to the page that it opens. */
+export const RotaSettingsPage = ({ navigation, route }) => {
   const { t } = useTranslation();
   return (
     <Page title={t('scheduling.settings')}>
@@ -22,7 +23,7 @@ export const RotaSettingsPage = ({ navigation }) => {
             icon={icon}
             title={t(`scheduling.${topic}.title`)}
             subtitle={t(`scheduling.${topic}.summary`)}
-            onPress={() => navigation.navigate(screen)}
+            onPress={() => navigation.navigate(screen, route.params)}
           />
         ))}
       </Card>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { shiftTypeSchema } from '../../../../domain/scheduling/index.js';
+import { formatWallTimes, shiftTypeSchema } from '../../../../domain/scheduling/index.js';
 import { createRecord, deleteRecord, updateRecord } from '../../../actions/index.js';
 import { selectShiftTypes } from '../../../selectors/scheduling/index.js';
 import {
@@ -15,7 +15,6 @@ import {
   Table,
   useDialog,
 } from '../../../widgets/index.js';
-import { formatWallTimes } from '../useShiftFormats.js';
 
 const ShiftTypeSheet = ({ type, onClose }) => {
   const { t } = useTranslation();

@@ -33,7 +33,10 @@ const RepeatForm = ({ shift }) => {
       name: 'weekdays',
       type: 'chips',
       label: t('scheduling.repeatWeekdays'),
-      options: listWeekdays(firstWeekday).map(value => ({ value, label: formatWeekday(value) })),
+      options: listWeekdays(firstWeekday).map(value => ({
+        value,
+        label: formatWeekday(value, 'weekday'),
+      })),
     },
     {
       name: 'intervalWeeks',

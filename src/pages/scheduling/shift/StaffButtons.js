@@ -8,14 +8,13 @@ import { SCREENS } from '../../../routes.js';
 import { selectCurrentUser, selectNow, selectTimezone } from '../../../selectors/index.js';
 import { Button, Row } from '../../../widgets/index.js';
 import { TimeOffButton } from '../requests/TimeOffButton.js';
-import { useRequestSender } from '../requests/useRequestSender.js';
 import { DropButton } from './DropButton.js';
+import { PickupButton } from './PickupButton.js';
 
 /** The requests that the signed-in person can still make on `shift`, given its pending ones. */
 export const StaffButtons = ({ shift, requests }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sendShiftRequest = useRequestSender();
   const canManage = usePermission('shifts.manage');
   const user = useSelector(selectCurrentUser);
   const timezone = useSelector(selectTimezone);
@@ -24,15 +23,7 @@ export const StaffButtons = ({ shift, requests }) => {
   if (shift.draft || shift.status === 'cancelled' || shift.end <= now) return null;
 
   if (shift.status === 'open') {
-    if (canManage || requests.length > 0) return null;
-    return (
-      <Button
-        variant="filled"
-        icon="hand"
-        label={t('scheduling.pickUp')}
-        onPress={() => sendShiftRequest({ type: 'pickup', shiftId })}
-      />
-    );
+    return canManage || requests.length > 0 ? null : <PickupButton shift={shift} />;
   }
 
   if (shift.assigneeId !== user.id || requests.some(({ sick }) => sick)) return null;

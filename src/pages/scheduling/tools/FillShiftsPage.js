@@ -5,22 +5,22 @@ import { useDispatch } from 'react-redux';
 
 import { sendBulkRequest } from '../../../actions/rotaTools/index.js';
 import { writeShifts } from '../../../actions/scheduling/index.js';
-import { useFormats, useRecord, useToast } from '../../../hooks/index.js';
+import { useToast } from '../../../hooks/index.js';
 import { Banner, Button, Page, Row, useDialog } from '../../../widgets/index.js';
+import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
 import { FillProposal } from './FillProposal.js';
 import { RangeControls, toWeekRange } from './RangeControls.js';
 
 /** Takes the route params `departmentId` and `weekStart`. */
 export const FillShiftsPage = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { formatDateRange } = useFormats();
+  const { formatDateRange, getDepartmentName } = useShiftFormats();
   const { confirm, inform } = useDialog();
   const dispatch = useDispatch();
   const showToast = useToast();
   const [range, setRange] = useState(() => toWeekRange(route.params));
   const [proposal, setProposal] = useState(null);
   const [excludedIds, setExcludedIds] = useState([]);
-  const department = useRecord('departments', range.departmentId);
 
   const requestProposal = async () => {
     setProposal(await dispatch(sendBulkRequest('/shift-fills/preview', range)));
@@ -75,7 +75,10 @@ export const FillShiftsPage = ({ navigation, route }) => {
   return (
     <Page
       title={t('fill.title')}
-      subtitle={`${department.name} · ${formatDateRange(range.from, range.to)}`}
+      subtitle={joinDetails(
+        getDepartmentName(range.departmentId),
+        formatDateRange(range.from, range.to)
+      )}
       scroll={false}
       footer={
         <Row align="stretch">

@@ -4,9 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { formatWallTimes } from '../../../../domain/scheduling/index.js';
 import { ANSWERS } from '../../../../domain/scheduling/tools/schemas.js';
 import { useFormats } from '../../../hooks/index.js';
-import { selectDepartments, selectRecords, selectUsers } from '../../../selectors/index.js';
+import { selectDepartments, selectUsers } from '../../../selectors/index.js';
+import { selectShiftTypes } from '../../../selectors/scheduling/index.js';
 import { Button, OptionSheet, Table, Tag } from '../../../widgets/index.js';
 import { formatCellPosition } from './formatCellPosition.js';
 
@@ -18,7 +20,7 @@ export const ImportQuestions = ({ questions, onAnswer }) => {
   const recordsByKind = {
     person: useSelector(selectUsers),
     department: useSelector(selectDepartments),
-    shiftType: useSelector(state => selectRecords(state, 'shift-types')),
+    shiftType: useSelector(selectShiftTypes),
   };
   const recordsById = keyBy(Object.values(recordsByKind).flat(), 'id');
 
@@ -42,7 +44,7 @@ export const ImportQuestions = ({ questions, onAnswer }) => {
       return {
         value,
         label: formatAnswer(question, value),
-        detail: startTime ? `${startTime} – ${endTime}` : email,
+        detail: startTime ? formatWallTimes({ startTime, endTime }) : email,
       };
     });
 

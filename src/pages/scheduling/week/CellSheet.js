@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { getTimeOfDay, resolveShiftTimes } from '../../../../domain/scheduling/index.js';
+import {
+  formatWallTimes,
+  getTimeOfDay,
+  resolveShiftTimes,
+} from '../../../../domain/scheduling/index.js';
 import { createRecord } from '../../../actions/index.js';
 import { TOUCH_TARGET } from '../../../globalStyles/index.js';
 import { usePermission } from '../../../hooks/index.js';
@@ -23,7 +27,7 @@ import {
 } from '../../../widgets/index.js';
 import { useAssigneeCheck, useWarningConfirmation } from '../candidates.js';
 import { Findings } from '../Findings.js';
-import { formatWallTimes, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 import { GridChip } from './GridChip.js';
 
 const OPEN_SHIFT_ROLES = ['nurse', 'care_staff'];
@@ -33,9 +37,7 @@ const TypeRow = ({ type, index, shift, onAdd }) => (
     index={index}
     title={type.name}
     subtitle={formatWallTimes(type)}
-    leading={
-      <GridChip lines={[type.code]} tone={getTimeOfDay(type.startTime)} style={styles.code} />
-    }
+    leading={<GridChip title={type.code} tone={getTimeOfDay(type.startTime)} style={styles.code} />}
     trailing={<Icon name="plus" color="accent" />}
     chevron={false}
     onPress={() => onAdd(shift)}

@@ -1,22 +1,13 @@
 import sumBy from 'lodash/sumBy.js';
-import uniq from 'lodash/uniq.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { COLORS, SPACING } from '../../../globalStyles/index.js';
 import { selectWeekShortfalls } from '../../../selectors/scheduling/index.js';
-import {
-  Banner,
-  Card,
-  Icon,
-  ListRow,
-  Sheet,
-  Tag,
-  Text,
-  Touchable,
-} from '../../../widgets/index.js';
+import { Icon, Tag, Text, Touchable } from '../../../widgets/index.js';
 import { GRID_FONT_SCALE } from './GridChip.js';
+import { ShortfallSheet } from './ShortfallSheet.js';
 
 const describeCover = (shortfalls, t) => {
   if (shortfalls.length === 0) return t('scheduling.covered');
@@ -32,37 +23,6 @@ const CoverMark = ({ shortfalls, grid: { t, isWide } }) => {
   if (isCovered) return <Icon name="check" size={18} color="good" />;
   return <Tag tone="danger" label={`−${sumBy(shortfalls, 'missingCount')}`} />;
 };
-
-const ShortfallSheet = ({ date, shortfalls, onClose, grid: { t, formats } }) => (
-  <Sheet
-    title={t('scheduling.cover')}
-    subtitle={formats.formatDate(date, 'long')}
-    onClose={onClose}
-  >
-    {shortfalls.length === 0 ? (
-      <Banner tone="good" message={t('scheduling.coveredHint')} />
-    ) : (
-      <Card padded={false}>
-        {shortfalls.map((shortfall, index) => (
-          <ListRow
-            key={`${shortfall.shiftTypeId} ${shortfall.role}`}
-            index={index}
-            title={formats.formatMinimum(shortfall)}
-            subtitle={t('scheduling.shortfallDetail', {
-              required: shortfall.requiredCount,
-              times: uniq(
-                shortfall.gaps.map(({ start, end }) => formats.formatTimeRange(start, end))
-              ).join(', '),
-            })}
-            trailing={
-              <Tag tone="danger" label={t('scheduling.short', { count: shortfall.missingCount })} />
-            }
-          />
-        ))}
-      </Card>
-    )}
-  </Sheet>
-);
 
 /** Each day's cover against the department's minimums, if it has any. */
 export const CoverRow = ({ departmentId, dates, grid }) => {
@@ -80,7 +40,7 @@ export const CoverRow = ({ departmentId, dates, grid }) => {
         maxFontSizeMultiplier={GRID_FONT_SCALE}
         style={[isWide ? styles.wideTitle : styles.title, { width: nameWidth }]}
       >
-        {t('scheduling.cover')}
+        {t(isWide ? 'scheduling.cover' : 'scheduling.coverShort')}
       </Text>
       {dates.map(date => (
         <Touchable
@@ -94,9 +54,10 @@ export const CoverRow = ({ departmentId, dates, grid }) => {
       ))}
       {openDate && (
         <ShortfallSheet
+          departmentId={departmentId}
+          weekStart={dates[0]}
           date={openDate}
           shortfalls={listDayShortfalls(openDate)}
-          grid={grid}
           onClose={() => setOpenDate(null)}
         />
       )}

@@ -1,55 +1,69 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import { COLORS } from '../../../globalStyles/index.js';
-import { Text } from '../../../widgets/index.js';
 
 /** Seven columns cannot grow, so their text grows less than other text. */
 export const GRID_FONT_SCALE = 1.15;
 
-const CHIP_COLORS = {
-  early: { background: 'early', text: 'text' },
-  late: { background: 'late', text: 'text' },
-  night: { background: 'night', text: 'inverseText' },
-  open: { background: 'card', text: 'accent' },
-  sick: { background: 'dangerTint', text: 'danger' },
-  elsewhere: { background: 'card', text: 'softText' },
-  neutral: { background: 'band', text: 'softText' },
-};
+const PlainGridChip = ({ title, detail, tone, isTentative = false, isSlim = false, style }) => (
+  <Text
+    numberOfLines={detail ? 2 : 1}
+    maxFontSizeMultiplier={GRID_FONT_SCALE}
+    style={[
+      styles.chip,
+      toneStyles[tone],
+      !detail && styles.singleLine,
+      isSlim && styles.slim,
+      isTentative && styles.tentative,
+      isTentative && tone === 'night' && styles.tentativeNight,
+      style,
+    ]}
+  >
+    {detail ? `${title}\n${detail}` : title}
+  </Text>
+);
 
-/** `tone` is a key of CHIP_COLORS. `isTentative` marks a draft or pending time off. */
-export const GridChip = ({ lines, tone, isTentative = false, isSlim = false, style }) => {
-  const { background, text } = CHIP_COLORS[tone];
-  const colors = { backgroundColor: COLORS[background], borderColor: COLORS[text] };
-  return (
-    <View
-      style={[
-        styles.chip,
-        colors,
-        tone === 'elsewhere' && styles.outlined,
-        (isTentative || tone === 'open') && styles.dashed,
-        isSlim && styles.slim,
-        style,
-      ]}
-    >
-      <Text
-        variant="label"
-        align="center"
-        color={text}
-        numberOfLines={lines.length}
-        maxFontSizeMultiplier={GRID_FONT_SCALE}
-        style={[styles.text, isTentative && styles.tentativeText]}
-      >
-        {lines.join('\n')}
-      </Text>
-    </View>
-  );
-};
+/**
+ * One native element with static styles, because a week has hundreds. `tone` is a key of
+ * toneStyles. `isTentative` marks a draft or pending time off.
+ */
+export const GridChip = memo(PlainGridChip);
+
+const defineTone = (backgroundColor, color, borderColor = backgroundColor) => ({
+  backgroundColor,
+  color,
+  borderColor,
+});
+
+const toneStyles = StyleSheet.create({
+  early: defineTone(COLORS.early, COLORS.text),
+  late: defineTone(COLORS.late, COLORS.text),
+  night: defineTone(COLORS.night, COLORS.inverseText),
+  open: { ...defineTone(COLORS.card, COLORS.accent, COLORS.accent), borderStyle: 'dashed' },
+  sick: defineTone(COLORS.dangerTint, COLORS.danger),
+  elsewhere: defineTone(COLORS.card, COLORS.softText, COLORS.line),
+  neutral: defineTone(COLORS.band, COLORS.softText),
+});
 
 const styles = StyleSheet.create({
-  chip: { justifyContent: 'center', minHeight: 46, borderRadius: 4 },
-  outlined: { borderWidth: 1, borderColor: COLORS.line },
-  dashed: { borderWidth: 1, borderStyle: 'dashed' },
-  slim: { minHeight: 18 },
-  text: { fontSize: 12.5, lineHeight: 16 },
-  tentativeText: { fontStyle: 'italic', fontWeight: '400' },
+  chip: {
+    overflow: 'hidden',
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: 4,
+    fontSize: 12.5,
+    lineHeight: 16,
+    fontWeight: '500',
+    textAlign: 'center',
+  },
+  singleLine: { paddingVertical: 14 },
+  slim: { paddingVertical: 0 },
+  tentative: {
+    borderStyle: 'dashed',
+    borderColor: COLORS.softText,
+    fontStyle: 'italic',
+    fontWeight: '400',
+  },
+  tentativeNight: { borderColor: COLORS.line },
 });

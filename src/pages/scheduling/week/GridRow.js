@@ -8,6 +8,8 @@ import { joinDetails } from '../useShiftFormats.js';
 import { GRID_FONT_SCALE } from './GridChip.js';
 import { GridCell } from './GridCell.js';
 
+export const MIN_ROW_HEIGHT = 56;
+
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: GRID_FONT_SCALE };
 
 const getHoursColor = ({ minutes, limitMinutes }) =>
@@ -74,7 +76,7 @@ const PlainGridRow = ({ row, grid, needsSurname, isStriped }) => {
 export const GridRow = memo(PlainGridRow, isEqual);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', minHeight: 56 },
+  row: { flexDirection: 'row', minHeight: MIN_ROW_HEIGHT },
   striped: { backgroundColor: COLORS.ground },
   name: { justifyContent: 'center', paddingLeft: 6 },
   wideName: { paddingLeft: SPACING.md },

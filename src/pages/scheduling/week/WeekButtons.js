@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { SCREENS } from '../../../routes.js';
 import {
-  selectMissingShiftCount,
+  selectUpcomingMissingShifts,
   selectWeekDrafts,
   selectWeekShifts,
 } from '../../../selectors/scheduling/index.js';
@@ -19,8 +19,8 @@ export const WeekButtons = ({ departmentId, weekStart, isWide }) => {
     state => selectWeekShifts(state, departmentId, weekStart).length === 0
   );
   const draftCount = useSelector(state => selectWeekDrafts(state, departmentId, weekStart).length);
-  const missingCount = useSelector(state =>
-    selectMissingShiftCount(state, departmentId, weekStart)
+  const missingCount = useSelector(
+    state => selectUpcomingMissingShifts(state, departmentId, weekStart).length
   );
 
   const buttons = [
@@ -32,7 +32,7 @@ export const WeekButtons = ({ departmentId, weekStart, isWide }) => {
     missingCount > 0 && {
       key: 'open',
       label: t('scheduling.addOpenShifts', { count: missingCount }),
-      onPress: openShortfalls,
+      onPress: () => openShortfalls(),
     },
     isWide && {
       key: 'fill',

@@ -5,17 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { getWeekday } from '../../../../domain/index.js';
 import { COLORS, SPACING, TOUCH_TARGET } from '../../../globalStyles/index.js';
 import { usePermission } from '../../../hooks/index.js';
 import { selectToday } from '../../../selectors/index.js';
 import { selectWeekDates, selectWeekRows } from '../../../selectors/scheduling/index.js';
 import { filterBySearch } from '../../../utilities/index.js';
-import { Card, EmptyState, IconAction, Row, SearchField, Text } from '../../../widgets/index.js';
+import { Card, IconAction, Row, SearchField, Text } from '../../../widgets/index.js';
 import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
 import { CoverRow } from './CoverRow.js';
-import { GridRow } from './GridRow.js';
+import { GridRow, MIN_ROW_HEIGHT } from './GridRow.js';
+import { NoStaff } from './NoStaff.js';
 
 const MAX_ROWS_WITHOUT_SEARCH = 10;
+// The page's header, controls and tab bar, and the grid's own header.
+const NON_LIST_HEIGHT = 280;
 const WIDE_NAME_WIDTH = 224;
 const COMPACT_NAME_WIDTH = { min: 52, preferred: 66, max: 120 };
 
@@ -30,7 +34,7 @@ const getCompactLayout = windowWidth => {
 const HeaderRow = ({ dates, grid: { formats, isWide, nameWidth }, children }) => {
   const today = useSelector(selectToday);
   const formatCompactDate = date =>
-    `${formats.formatDate(date, 'weekday')[0].toUpperCase()}\n${formats.formatDate(date, 'day')}`;
+    `${formats.formatWeekdayInitial(getWeekday(date))}\n${formats.formatDate(date, 'day')}`;
 
   return (
     <View style={styles.header}>
@@ -54,7 +58,7 @@ const PlainWeekGrid = ({ departmentId, weekStart, isWide, onCellPress }) => {
   const { t } = useTranslation();
   const formats = useShiftFormats();
   const canManage = usePermission('shifts.manage');
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const dates = useSelector(state => selectWeekDates(state, departmentId, weekStart));
   const rows = useSelector(state => selectWeekRows(state, departmentId, weekStart));
   const [searchText, setSearchText] = useState(null);
@@ -97,17 +101,12 @@ const PlainWeekGrid = ({ departmentId, weekStart, isWide, onCellPress }) => {
             needsSurname={firstNameCounts[formats.getFirstName(item.id)] > 1}
           />
         )}
-        initialNumToRender={10}
+        initialNumToRender={Math.max(1, Math.ceil((height - NON_LIST_HEIGHT) / MIN_ROW_HEIGHT))}
+        maxToRenderPerBatch={3}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
       />
-      {userRows.length === 0 && (
-        <EmptyState
-          icon="users"
-          title={t('scheduling.noStaff')}
-          message={t('scheduling.noStaffHint')}
-        />
-      )}
+      {userRows.length === 0 && <NoStaff />}
       <CoverRow departmentId={departmentId} dates={dates} grid={grid} />
     </Card>
   );

@@ -17,13 +17,11 @@ const LINKS = [
   { screen: SCREENS.ROTA_SETTINGS, icon: 'calendar-cog', titleKey: 'scheduling.settings' },
 ];
 
-/** The header's buttons for a manager: add a shift, and a sheet of all else for the week. */
-export const WeekMenu = ({ departmentId, weekStart }) => {
+const WeekActionsSheet = ({ departmentId, weekStart, onClose }) => {
   const { t } = useTranslation();
   const { formatWeek } = useShiftFormats();
   const { openPage, publishOnward, undoBatch } = useWeekCommands(departmentId, weekStart);
   const drafts = useSelector(state => selectWeekDrafts(state, departmentId, weekStart));
-  const [isOpen, setIsOpen] = useState(false);
 
   const countByBatch = countBy(
     drafts.filter(draft => draft.batchId),
@@ -52,9 +50,31 @@ export const WeekMenu = ({ departmentId, weekStart }) => {
 
   const handlePress = async runCommand => {
     await runCommand();
-    setIsOpen(false);
+    onClose();
   };
 
+  return (
+    <Sheet title={t('scheduling.weekActions')} subtitle={formatWeek(weekStart)} onClose={onClose}>
+      <Card padded={false}>
+        {items.map(({ key, icon, title, runCommand }, index) => (
+          <ListRow
+            key={key}
+            index={index}
+            icon={icon}
+            title={title}
+            onPress={() => handlePress(runCommand)}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+};
+
+/** The header's buttons for a manager: add a shift, and a sheet of the week's other actions. */
+export const WeekMenu = ({ departmentId, weekStart }) => {
+  const { t } = useTranslation();
+  const { openPage } = useWeekCommands(departmentId, weekStart);
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconAction
@@ -70,23 +90,11 @@ export const WeekMenu = ({ departmentId, weekStart }) => {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet
-          title={t('scheduling.weekActions')}
-          subtitle={formatWeek(weekStart)}
+        <WeekActionsSheet
+          departmentId={departmentId}
+          weekStart={weekStart}
           onClose={() => setIsOpen(false)}
-        >
-          <Card padded={false}>
-            {items.map(({ key, icon, title, runCommand }, index) => (
-              <ListRow
-                key={key}
-                index={index}
-                icon={icon}
-                title={title}
-                onPress={() => handlePress(runCommand)}
-              />
-            ))}
-          </Card>
-        </Sheet>
+        />
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { addDays } from '../../../../domain/index.js';
 import { IconAction, PeriodPager, Row } from '../../../widgets/index.js';
@@ -19,12 +20,19 @@ export const WeekPager = ({ weekStart, onChange, onReset }) => {
           onPress={onReset}
         />
       )}
-      <PeriodPager
-        label={formatWeek(weekStart)}
-        previousLabel={t('scheduling.previousWeek')}
-        nextLabel={t('scheduling.nextWeek')}
-        onStep={step => onChange(addDays(weekStart, step * 7))}
-      />
+      <View style={styles.pager}>
+        <PeriodPager
+          label={formatWeek(weekStart)}
+          previousLabel={t('scheduling.previousWeek')}
+          nextLabel={t('scheduling.nextWeek')}
+          onStep={step => onChange(addDays(weekStart, step * 7))}
+        />
+      </View>
     </Row>
   );
 };
+
+const styles = StyleSheet.create({
+  // Keeps the buttons in place for repeated taps, while the label's width changes.
+  pager: { minWidth: 184 },
+});

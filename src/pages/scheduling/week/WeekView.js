@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { addDays } from '../../../../domain/index.js';
@@ -33,18 +33,17 @@ const useWeekQuery = (departmentId, weekStart) => {
 export const WeekView = ({ departmentId, weekStart, isWide }) => {
   const navigation = useNavigation();
   const canManage = usePermission('shifts.manage');
-  // The pager responds to a tap before the next week's rows have rendered.
-  const gridWeekStart = useDeferredValue(weekStart);
-  const query = useWeekQuery(departmentId, gridWeekStart);
+  const query = useWeekQuery(departmentId, weekStart);
   const [openCell, setOpenCell] = useState(null);
 
   const handleCellPress = useCallback(
     (row, { date, entries, timeOff }) => {
       const isSingleShift = entries.length === 1;
       const expectsAnother = canManage && (!row.user || entries[0]?.isCarriedOver);
+      const canAddShift = canManage && timeOff?.status !== 'approved';
       if (isSingleShift && !expectsAnother) {
         navigation.navigate(SCREENS.SHIFT, { shiftId: entries[0].shift.id });
-      } else if (timeOff?.status === 'approved' && entries.length === 0) {
+      } else if (entries.length === 0 && !canAddShift) {
         navigation.navigate(SCREENS.SHIFT_REQUEST, { requestId: timeOff.id });
       } else {
         setOpenCell({ user: row.user, date, shifts: entries.map(({ shift }) => shift) });
@@ -58,7 +57,7 @@ export const WeekView = ({ departmentId, weekStart, isWide }) => {
       <LoadState {...query}>
         <WeekGrid
           departmentId={departmentId}
-          weekStart={gridWeekStart}
+          weekStart={weekStart}
           isWide={isWide}
           onCellPress={handleCellPress}
         />

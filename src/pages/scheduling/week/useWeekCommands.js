@@ -26,15 +26,17 @@ export const useWeekCommands = (departmentId, weekStart) => {
     const texts = { message: t('scheduling.publishHint'), confirmLabel: t('scheduling.publish') };
     if (!(await confirm({ title, ...texts }))) return;
     const count = await dispatch(writeShifts('/shifts/publish', getRange(dayCount)));
-    showToast(t('scheduling.published', { count }));
+    showToast(count > 0 ? t('scheduling.published', { count }) : t('scheduling.nothingToPublish'));
   };
 
   return {
     openPage: screen => navigation.navigate(screen, { departmentId, weekStart }),
     publishWeek: () => publishDays(7, t('scheduling.publishWeekQuestion')),
     publishOnward: () => publishDays(MAX_RANGE_DAYS, t('scheduling.publishOnwardQuestion')),
-    openShortfalls: async () => {
-      const count = await dispatch(writeShifts('/shifts/open-shortfalls', getRange(7)));
+    openShortfalls: async (range = getRange(7)) => {
+      const count = await dispatch(
+        writeShifts('/shifts/open-shortfalls', { departmentId, ...range })
+      );
       showToast(t('scheduling.draftsAdded', { count }));
     },
     undoBatch: async batchId => {
