@@ -1,10 +1,19 @@
 import escape from 'lodash/escape.js';
 
+// The mailed link opens the installed app. The preview takes the same link at its own root.
+const renderPreviewLink = text => {
+  const [link, serverUrl, path] = text.match(/(\S+)(\/links\/\S+)/) ?? [];
+  if (!link) return '';
+  const href = escape(`${path}&serverUrl=${encodeURIComponent(serverUrl)}`);
+  return `<p><a href="${href}">Open in the preview</a></p>`;
+};
+
 const renderMail = ({ to, subject, text, date }) => `
   <article>
     <h2>${escape(subject)}</h2>
     <p>To ${escape(to)}, ${date.toLocaleString()}</p>
     <pre>${escape(text)}</pre>
+    ${renderPreviewLink(text)}
   </article>`;
 
 const renderInbox = mails => `<!doctype html>

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useFormats } from '../../hooks/index.js';
 import { syncRequested } from '../../reducers/index.js';
+import { selectHasRefusedMessage } from '../../selectors/chat/index.js';
 import {
   selectHasUnreadableState,
   selectIsOffline,
@@ -25,6 +26,7 @@ export const SyncSheet = ({ onClose }) => {
   const status = useSelector(selectSyncStatus);
   const isOffline = useSelector(selectIsOffline);
   const hasUnreadableState = useSelector(selectHasUnreadableState);
+  const hasRefusedMessage = useSelector(selectHasRefusedMessage);
   const lastSyncedAt = useSelector(selectLastSyncedAt);
   const items = useSelector(selectOwnQueueItems);
   const ownCount = useSelector(selectOwnUnsentCount);
@@ -45,6 +47,7 @@ export const SyncSheet = ({ onClose }) => {
       }
     >
       {hasUnreadableState && <Banner tone="danger" message={t('errors.storage_unreadable')} />}
+      {hasRefusedMessage && <Banner tone="danger" message={t('chat.refusedNotice')} />}
       {isOffline && (
         <Banner
           tone="caution"
