@@ -18,6 +18,9 @@ import {
 export const MAX_SHIFT_MINUTES = 16 * 60;
 export const MAX_RANGE_DAYS = 400;
 
+/** The order of people on a rota. */
+export const ROTA_ROLE_ORDER = ['nurse', 'care_staff', 'manager', 'admin'];
+
 export const getShiftMinutes = shift => getElapsedMinutes(shift.start, shift.end);
 
 /** Ends are exclusive, so ranges that only touch do not overlap. */

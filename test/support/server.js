@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import { startLocalServer } from '../../dev/localServer.js';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/postgres.js';
+import { createSignedInUser } from './users.js';
 
 export { createHttpClient } from '../../dev/httpClient.js';
 export { SAMPLE_PASSWORD } from '../../dev/localServer.js';
@@ -28,24 +29,26 @@ export const startTestServer = async (environment = {}) => {
 
   /** A set-up facility with one department. `addUser(role, fields)` resolves to their client. */
   const createFacility = async (facilityFields = {}) => {
-    const adminEmail = generateEmail('admin');
-    await server.inviteAdmin(adminEmail);
-    const admin = await server.acceptInvite(adminEmail, 'Ada Admin');
+    const [emptyFacility] = await server.db('facilities').insert({}, '*');
+    const admin = await createSignedInUser(server, emptyFacility, {
+      email: generateEmail('admin'),
+      name: 'Ada Admin',
+      role: 'admin',
+      departmentIds: [],
+    });
     const defaults = { name: 'Test House', timezone: 'Europe/London' };
     const facility = await admin.patch('/facility', { ...defaults, ...facilityFields });
     const department = await admin.post('/departments', { name: 'Maple wing' });
 
-    const addUser = async (role, fields = {}) => {
+    const addUser = (role, fields = {}) => {
       const email = generateEmail(role);
-      const invite = {
+      return createSignedInUser(server, facility, {
         email,
         name: email.split('@')[0],
         role,
         departmentIds: [department.id],
         ...fields,
-      };
-      await admin.post('/invites', invite);
-      return server.acceptInvite(invite.email, invite.name);
+      });
     };
     return { facility, admin, department, addUser };
   };

@@ -15,19 +15,12 @@ const ANSWER_LIST = defineArray(
 const DIGEST = defineText(100);
 const DEPARTMENT_RANGE = { departmentId: ID, from: DATE, to: DATE };
 
-export const staffPreviewSchema = defineObject({ rows: ROWS }, { answers: ANSWER_LIST });
-export const staffImportSchema = defineObject(
-  { rows: ROWS, digest: DIGEST },
-  { answers: ANSWER_LIST }
-);
-export const rotaPreviewSchema = defineObject(
-  { rows: ROWS, departmentId: ID },
-  { answers: ANSWER_LIST }
-);
-export const rotaImportSchema = defineObject(
-  { rows: ROWS, departmentId: ID, digest: DIGEST },
-  { answers: ANSWER_LIST }
-);
+const defineImport = fields => defineObject({ rows: ROWS, ...fields }, { answers: ANSWER_LIST });
+
+export const staffPreviewSchema = defineImport({});
+export const staffImportSchema = defineImport({ digest: DIGEST });
+export const rotaPreviewSchema = defineImport({ departmentId: ID });
+export const rotaImportSchema = defineImport({ departmentId: ID, digest: DIGEST });
 
 export const fillPreviewSchema = defineObject(DEPARTMENT_RANGE);
 export const fillSchema = defineObject({

@@ -34,14 +34,9 @@ export const revokeCalendarFeed = async ({ db }, userId) => {
 
 const findFeedOwner = ({ db }, token) =>
   db('users')
-    .where({ active: true })
-    .whereIn(
-      'id',
-      db('calendarFeeds')
-        .select('userId')
-        .where({ tokenHash: hashSecret(token) })
-    )
-    .first();
+    .join('calendarFeeds', 'userId', 'users.id')
+    .where({ active: true, tokenHash: hashSecret(token) })
+    .first('users.*');
 
 /** The owner's published shifts as iCalendar text. An event's UID is its shift's id. */
 export const renderCalendar = async (context, token) => {
@@ -71,10 +66,11 @@ export const renderCalendar = async (context, token) => {
     };
   };
   const { default: createCalendar } = await import('ical-generator');
-  const prodId = {
-    company: 'Wardlark',
-    product: 'Wardlark',
-    language: user.language.toUpperCase(),
-  };
-  return `${createCalendar({ prodId, name: facility.name, ttl: REFRESH_SECONDS, events: shifts.map(toEvent) })}\r\n`;
+  const calendar = createCalendar({
+    prodId: { company: 'Wardlark', product: 'Wardlark', language: user.language.toUpperCase() },
+    name: facility.name,
+    ttl: REFRESH_SECONDS,
+    events: shifts.map(toEvent),
+  });
+  return `${calendar}\r\n`;
 };

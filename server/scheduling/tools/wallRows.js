@@ -3,8 +3,11 @@ import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
 import times from 'lodash/times.js';
 
-import { ROLES } from '../../../domain/index.js';
-import { formatWallTimes, getTimeOfDay } from '../../../domain/scheduling/index.js';
+import {
+  formatWallTimes,
+  getTimeOfDay,
+  ROTA_ROLE_ORDER,
+} from '../../../domain/scheduling/index.js';
 
 // Keeps every row shorter than a page.
 const MAX_BLOCKS_PER_CELL = 6;
@@ -14,6 +17,8 @@ const toBlock = (shift, details, texts) => ({
   detail: compact([shift.draft && texts.draft, ...details]).join(' · '),
   tone: shift.assigneeId ? getTimeOfDay(shift.startTime) : 'open',
 });
+
+const getEqualityKey = ({ start, end, role, draft }) => [start, end, role, draft].join();
 
 const splitRow = ({ cells, ...heading }) => {
   const blockCount = Math.max(1, ...cells.map(blocks => blocks.length));
@@ -30,16 +35,8 @@ export const listWallRows = ({ department, users, shifts, timeOff, texts }, date
   const hasShifts = userId => dates.some(date => listShifts(userId, date).length > 0);
 
   const listOpenBlocks = date =>
-    Object.values(
-      groupBy(listShifts(null, date), ({ start, end, role, draft }) =>
-        [start, end, role, draft].join()
-      )
-    ).map(equalShifts =>
-      toBlock(
-        equalShifts[0],
-        [`${equalShifts.length} × ${texts.roles[equalShifts[0].role]}`],
-        texts
-      )
+    Object.values(groupBy(listShifts(null, date), getEqualityKey)).map(group =>
+      toBlock(group[0], [`${group.length} × ${texts.roles[group[0].role]}`], texts)
     );
 
   const listPersonBlocks = (user, date) => {
@@ -60,7 +57,8 @@ export const listWallRows = ({ department, users, shifts, timeOff, texts }, date
     )
     .sort(
       (a, b) =>
-        ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.name.localeCompare(b.name, texts.locale)
+        ROTA_ROLE_ORDER.indexOf(a.role) - ROTA_ROLE_ORDER.indexOf(b.role) ||
+        a.name.localeCompare(b.name, texts.locale)
     )
     .map(user => ({
       title: user.name,

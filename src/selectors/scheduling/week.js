@@ -14,13 +14,12 @@ import {
   listShortfalls,
   memoizeByTimes,
   planMissingShifts,
+  ROTA_ROLE_ORDER,
 } from '../../../domain/scheduling/index.js';
 import { selectUsers } from '../accounts.js';
 import { selectCurrentUser, selectFacility, selectNow, selectTimezone } from '../session.js';
 import { selectSickShiftIds, selectTimeOff } from './requests.js';
 import { selectActiveShifts, selectMinimums, selectShiftTypes } from './shifts.js';
-
-const ROLE_ORDER = ['nurse', 'care_staff', 'manager', 'admin'];
 
 const selectDepartmentId = (state, departmentId) => departmentId;
 
@@ -115,7 +114,7 @@ export const selectWeekRows = createSelector(
     };
     const userRows = sortBy(users.filter(isListed).map(createRow), [
       row => !(row.isCurrentUser && row.minutes > 0),
-      row => ROLE_ORDER.indexOf(row.user.role),
+      row => ROTA_ROLE_ORDER.indexOf(row.user.role),
     ]);
     return [{ id: 'open', cells: listCells(dates, openEntries) }, ...userRows];
   }
