@@ -11,45 +11,45 @@ const fillShiftForm = async (phone, date, startTime, endTime) => {
   await phone.choose('Person', 'Ana Silva');
 };
 
-test('the form refuses an overlapping shift and keeps what was typed', async ({
-  server,
-  openPhone,
-}) => {
-  const { manager, listShifts } = await createRota(server, MONDAY_MORNING);
-  const phone = await openPhone(manager);
-  await phone.openTab('Schedule');
-  await fillShiftForm(phone, '05/10/2027', '19:00', '09:00');
-  await phone.expectText('+1: ends the next day');
-  await phone.tap('Save');
-
-  await fillShiftForm(phone, '06/10/2027', '07:00', '15:00');
-  await phone.tap('Save');
-  await phone.expectText('Overlaps existing shift');
-  await expect(phone.getField('End')).toHaveValue('15:00');
-  await checkScreen(phone, 'scheduling-form');
-  await phone.tap(/^Person:/);
-  await expect(phone.getByRole('radio', /^Ana Silva/)).toContainText('Has a shift at that time');
-  await checkScreen(phone, 'scheduling-assignee');
-  expect(await listShifts('2027-10-04', '2027-10-10')).toHaveLength(1);
-});
-
-test('a manager edits a published shift, then cancels it', async ({ server, openPhone }) => {
-  const { manager, ana, addShift } = await createRota(server, MONDAY_MORNING);
+test('a manager adds, edits and cancels shifts with the form', async ({ server, openPhone }) => {
+  const { manager, ana, addShift, listShifts } = await createRota(server, MONDAY_MORNING);
   await addShift(ana, '2027-10-05');
   const phone = await openPhone(manager);
   await phone.openTab('Schedule');
-  await phone.tap(/^Ana Silva, Tue 5 Oct/);
-  await phone.tap('Edit');
-  await phone.tap('Night', 'checkbox');
-  await phone.tap('Save');
-  await phone.expectText('Tue 5 Oct · 07:00 – 15:00 → Tue 5 Oct · 23:00 – 07:00 +1');
 
-  await phone.tap('Cancel shift');
-  await phone.expectText('Cancel this shift?');
-  await phone.tap('Cancel shift');
-  await phone.expectText('Restore shift');
+  await test.step('an overlapping shift is refused, and what was typed is kept', async () => {
+    await fillShiftForm(phone, '07/10/2027', '19:00', '09:00');
+    await phone.expectText('+1: ends the next day');
+    await phone.tap('Save');
+
+    await fillShiftForm(phone, '08/10/2027', '07:00', '15:00');
+    await phone.tap('Save');
+    await phone.expectText('Overlaps existing shift');
+    await expect(phone.getField('End')).toHaveValue('15:00');
+    await checkScreen(phone, 'scheduling-form');
+    await phone.tap(/^Person:/);
+    await expect(phone.getByRole('radio', /^Ana Silva/)).toContainText('Has a shift at that time');
+    await checkScreen(phone, 'scheduling-assignee');
+    expect(await listShifts('2027-10-07', '2027-10-10')).toHaveLength(1);
+  });
+  await phone.tap('Close');
   await phone.tap('Back');
-  await expect(phone.getByRole('button', 'Ana Silva, Tue 5 Oct')).toBeVisible();
+  await phone.tap('Discard');
+
+  await test.step('a published shift is edited, then cancelled', async () => {
+    await phone.tap(/^Ana Silva, Tue 5 Oct/);
+    await phone.tap('Edit');
+    await phone.tap('Night', 'checkbox');
+    await phone.tap('Save');
+    await phone.expectText('Tue 5 Oct · 07:00 – 15:00 → Tue 5 Oct · 23:00 – 07:00 +1');
+
+    await phone.tap('Cancel shift');
+    await phone.expectText('Cancel this shift?');
+    await phone.tap('Cancel shift');
+    await phone.expectText('Restore shift');
+    await phone.tap('Back');
+    await expect(phone.getByRole('button', 'Ana Silva, Tue 5 Oct')).toBeVisible();
+  });
 });
 
 test('a manager plans and publishes a week, and staff get it live', async ({
