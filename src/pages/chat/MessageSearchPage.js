@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -5,8 +6,8 @@ import { useSelector } from 'react-redux';
 import { searchQuerySchema } from '../../../domain/chat/index.js';
 import { toQuote } from '../../actions/chat/index.js';
 import { SCREENS } from '../../routes.js';
-import { selectRoomsById } from '../../selectors/chat/index.js';
-import { EmptyState, ListRow, LoadState, Page, SearchField } from '../../widgets/index.js';
+import { selectMatchingMessages, selectRoomsById } from '../../selectors/chat/index.js';
+import { Banner, EmptyState, ListRow, LoadState, Page, SearchField } from '../../widgets/index.js';
 import { CardList } from './CardList.js';
 import { getExcerpt } from './excerpt.js';
 import { useChatFormats } from './useChatFormats.js';
@@ -15,7 +16,7 @@ import { usePagedList } from './usePagedList.js';
 
 const SEARCH_DELAY_MS = 250;
 
-/** Searches the route's `roomId`, or every room when there is none. */
+/** Searches the route's `roomId`, or every room when there is none. Offline, only on the phone. */
 export const MessageSearchPage = ({ navigation, route }) => {
   const { t } = useTranslation();
   const openRoom = useOpenRoom();
@@ -26,6 +27,9 @@ export const MessageSearchPage = ({ navigation, route }) => {
   const [query, setQuery] = useState('');
   const request = query === '' ? null : { path: '/chat-messages', query: { q: query, roomId } };
   const { items, loadMore, loadState } = usePagedList(request);
+  const recentMatches = useSelector(state =>
+    loadState.error?.code === 'offline' ? selectMatchingMessages(state, query, roomId) : null
+  );
 
   useEffect(() => {
     const timer = setTimeout(() => setQuery(searchText.trim()), SEARCH_DELAY_MS);
@@ -42,11 +46,11 @@ export const MessageSearchPage = ({ navigation, route }) => {
     <ListRow
       index={index}
       title={getExcerpt(formatQuote(toQuote(message)), query)}
-      subtitle={[
+      subtitle={uniq([
         formatSender(message.senderId),
-        !roomId && roomsById[message.roomId].name,
+        !roomId && formatRoomName(roomsById[message.roomId]),
         formatDateTime(message.sentAt),
-      ]
+      ])
         .filter(Boolean)
         .join(' · ')}
       onPress={() => openResult(message)}
@@ -65,11 +69,14 @@ export const MessageSearchPage = ({ navigation, route }) => {
         value={searchText}
         onChange={setSearchText}
       />
-      <LoadState {...loadState}>
+      <LoadState {...loadState} error={!recentMatches && loadState.error}>
+        {recentMatches && (
+          <Banner tone="caution" icon="cloud-off" message={t('chat.recentMessagesOnly')} />
+        )}
         <CardList
-          items={items.filter(message => roomsById[message.roomId])}
+          items={(recentMatches ?? items).filter(message => roomsById[message.roomId])}
           renderRow={renderRow}
-          loadMore={loadMore}
+          loadMore={recentMatches ? null : loadMore}
           isSearch={query !== ''}
           empty={
             <EmptyState

@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
+import orderBy from 'lodash/orderBy.js';
 import partition from 'lodash/partition.js';
 
+import { filterBySearch } from '../../utilities/index.js';
 import { selectReadPositions, selectRoom, selectUserId } from './rooms.js';
 
 const EMPTY_LIST = [];
@@ -24,6 +26,28 @@ export const selectFirstSeq = (state, roomId) => selectMessages(state, roomId)[0
 
 export const selectMessage = (state, roomId, seq) =>
   selectMessages(state, roomId)[seq - selectFirstSeq(state, roomId)];
+
+const getSearchText = ({ body, kind, attachment }) =>
+  [body, kind === 'file' ? attachment?.name : ''].join(' ');
+
+/** The messages on the phone that match `searchText`, newest first. `roomId` is optional. */
+export const selectMatchingMessages = createSelector(
+  [
+    state => state.chatHistory.byRoomId,
+    (state, searchText) => searchText,
+    (state, searchText, roomId) => roomId,
+  ],
+  (historyByRoomId, searchText, roomId) => {
+    const messages = Object.values(historyByRoomId)
+      .flatMap(history => history.messages)
+      .filter(message => !roomId || message.roomId === roomId);
+    return orderBy(
+      filterBySearch(messages, searchText, getSearchText),
+      ['sentAt', 'seq'],
+      ['desc', 'desc']
+    );
+  }
+);
 
 export const selectNewestUnacknowledged = createSelector(
   [selectMessages, selectUserId],

@@ -11,6 +11,7 @@ import {
   getBubble,
   listBubbleTexts,
   openRoomPhones,
+  pickFiles,
   sendText,
 } from './steps.js';
 
@@ -103,4 +104,43 @@ test('empty, oversized, cut-off and mislabelled files each get a clear result', 
   await phone.tap('Discard');
   await phone.waitForSync();
   expect(await listMessages()).toMatchObject([{ mediaMime: 'application/pdf' }]);
+});
+
+test('a camera photo is previewed, and sent with its caption', async ({ server, openPhone }) => {
+  const { ines, listMessages } = await createWard(server);
+  const [phone] = await openRoomPhones(openPhone, [ines]);
+
+  await phone.fill('Message', 'Frayed strap');
+  await pickFiles(phone, 'Take a photo', [await createPhoto('strap.jpg')]);
+  await phone.tap('Preview strap.jpg');
+  await expect(phone.getByRole('img', 'strap.jpg')).toBeAttached();
+  await phone.tap('Close');
+  await phone.tap('Send');
+
+  await expect
+    .poll(listMessages)
+    .toMatchObject([{ body: 'Frayed strap', attachment: { name: 'strap.jpg' } }]);
+});
+
+test('cancelling an upload in flight asks before the file is deleted', async ({
+  server,
+  openPhone,
+}) => {
+  const { ines } = await createWard(server);
+  const [phone] = await openRoomPhones(openPhone, [ines]);
+  const session = await phone.context.newCDPSession(phone.page);
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 8 * 1024,
+  });
+
+  await attachFiles(phone, 'Document', [createPdf('chart.pdf', MEGABYTE)]);
+  await phone.tap('Send');
+  await phone.expectText(/^Sending · /);
+  await phone.tap('Cancel sending');
+  await phone.expectText('Discard this message?');
+  await phone.tap('Discard');
+  await phone.expectText('No messages yet');
 });

@@ -1,6 +1,13 @@
 import { addMinutes } from '../../../domain/index.js';
 import { checkScreen, expect, test } from '../support/fixtures.js';
-import { createWard, enterRoom, getBubble, openRoomPhones, sendText } from './steps.js';
+import {
+  createWard,
+  enterRoom,
+  getBubble,
+  openRoomPhones,
+  postMessages,
+  sendText,
+} from './steps.js';
 
 test('a message is read, answered and retracted, on both phones', async ({ server, openPhone }) => {
   const { ines, wen } = await createWard(server);
@@ -51,6 +58,38 @@ test('the sender of an urgent message can call whoever has not acknowledged it',
   await expect(sender.getByText('Not reached yet')).toHaveCount(0);
 });
 
+test('an urgent message written offline is not mistaken for a sent one', async ({
+  server,
+  openPhone,
+}) => {
+  const { ines } = await createWard(server);
+  const [phone] = await openRoomPhones(openPhone, [ines]);
+
+  phone.relay.disconnect();
+  await phone.tap('Attach or mark urgent');
+  await phone.tap('Urgent');
+  await sendText(phone, 'Fall in room 4');
+  await checkScreen(phone, 'chat-urgent-offline');
+  await phone.getByText(/^You are offline/).click();
+  await expect(phone.getByRole('button', 'Call Wen Zhao')).toBeVisible();
+  await phone.tap('Close');
+  await phone.tap('Back');
+  await expect(phone.getByRole('button', 'Maple wing, Pending, You: Fall in room 4')).toBeVisible();
+});
+
+test('someone who joined after a message is not counted as its recipient', async ({
+  server,
+  openPhone,
+}) => {
+  const { ines, room, addUser } = await createWard(server);
+  await postMessages(ines, room, ['Lunch is late', { body: 'Fall in room 4', urgent: true }]);
+  await addUser('nurse', { name: 'Noor Aziz' });
+  const [phone] = await openRoomPhones(openPhone, [ines]);
+
+  await phone.expectText(/^0 of 1 acknowledged/);
+  await expect(getBubble(phone, 'Lunch is late')).toContainText('Sent');
+});
+
 test("another department's open shift is posted, asked for and shown as covered", async ({
   server,
   openPhone,
@@ -82,6 +121,9 @@ test("another department's open shift is posted, asked for and shown as covered"
   await manager.post(`/shift-requests/${request.id}/approve`, {});
   await nurse.expectText('This shift is yours');
   await poster.expectText('Covered by Ines Duarte');
+  await checkScreen(poster, 'chat-shift-card');
+  await poster.tap('View shift');
+  await poster.expectText('Ines Duarte');
 });
 
 test('a draft is kept through a reload', async ({ server, openPhone }) => {

@@ -39,13 +39,18 @@ export const sendText = async (phone, text) => {
   await phone.tap('Send');
 };
 
-export const attachFiles = async (phone, menuItem, files) => {
-  await phone.tap('Attach or mark urgent');
+/** Taps the button that opens a picker or the camera, and answers it with `files`. */
+export const pickFiles = async (phone, buttonName, files) => {
   const [chooser] = await Promise.all([
     phone.page.waitForEvent('filechooser'),
-    phone.tap(menuItem),
+    phone.tap(buttonName),
   ]);
   await chooser.setFiles(files);
+};
+
+export const attachFiles = async (phone, menuItem, files) => {
+  await phone.tap('Attach or mark urgent');
+  await pickFiles(phone, menuItem, files);
 };
 
 export const getBubble = ({ page }, text) =>

@@ -16,10 +16,11 @@ export const useMessageRows = (room, messages, unreadSeq) => {
   const userId = useSelector(selectUserId);
   const timezone = useSelector(selectTimezone);
   const isDirect = room.kind === 'direct';
-  return useMemo(
-    () => buildRows(messages, { userId, timezone, isDirect, unreadSeq }),
-    [messages, userId, timezone, isDirect, unreadSeq]
+  const options = useMemo(
+    () => ({ userId, timezone, isDirect, unreadSeq }),
+    [userId, timezone, isDirect, unreadSeq]
   );
+  return useMemo(() => buildRows(messages, options), [messages, options]);
 };
 
 const DayDivider = ({ date }) => {

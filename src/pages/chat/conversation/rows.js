@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { getElapsedMinutes, getLocalDate } from '../../../../domain/index.js';
 import { getMessageKey } from '../../../selectors/chat/index.js';
 
@@ -10,26 +12,33 @@ const continuesGroup = (message, previous) =>
   !previous.shiftId &&
   getElapsedMinutes(previous.sentAt, message.sentAt) < MAX_GROUP_GAP_MINUTES;
 
-/**
- * One row per message. A divider belongs to the row below it, so that the list keeps its position
- * by a message's key when older ones are added.
- */
-export const buildRows = (messages, { userId, timezone, isDirect, unreadSeq = null }) => {
-  const dates = messages.map(({ sentAt }) => getLocalDate(sentAt, timezone));
-  let latestDate = '';
+// Memoized by message, so that a new message in a long room computes and renders only its own row.
+const createRow = weakMapMemoize((message, previous, latestDate, options) => {
+  const { userId, timezone, isDirect, unreadSeq = null } = options;
+  const date = getLocalDate(message.sentAt, timezone);
+  // An outbox item can be older than the stored messages above it.
+  const startsDay = date > latestDate;
+  const isFirstUnread = message.seq === unreadSeq;
+  const startsGroup = startsDay || isFirstUnread || !continuesGroup(message, previous);
+  return {
+    key: getMessageKey(message),
+    message,
+    dividerDate: startsDay ? date : null,
+    isFirstUnread,
+    showsSender: startsGroup && !isDirect && !message.shiftId && message.senderId !== userId,
+  };
+});
 
+/**
+ * One row per message, for a stable `options` of `{ userId, timezone, isDirect, unreadSeq }`. A
+ * divider belongs to the row below it, so that the list keeps its position by a message's key when
+ * older ones are added.
+ */
+export const buildRows = (messages, options) => {
+  let latestDate = '';
   return messages.map((message, index) => {
-    // An outbox item can be older than the stored messages above it.
-    const startsDay = dates[index] > latestDate;
-    if (startsDay) latestDate = dates[index];
-    const isFirstUnread = message.seq === unreadSeq;
-    const startsGroup = startsDay || isFirstUnread || !continuesGroup(message, messages[index - 1]);
-    return {
-      key: getMessageKey(message),
-      message,
-      dividerDate: startsDay ? dates[index] : null,
-      isFirstUnread,
-      showsSender: startsGroup && !isDirect && !message.shiftId && message.senderId !== userId,
-    };
+    const row = createRow(message, messages[index - 1], latestDate, options);
+    latestDate = row.dividerDate ?? latestDate;
+    return row;
   });
 };

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import { acknowledgeMessage } from '../../../actions/chat/index.js';
 import { CARD_STYLE, COLORS, SPACING } from '../../../globalStyles/index.js';
 import {
   getMessageKey,
   needsAcknowledgement,
   selectUserId,
 } from '../../../selectors/chat/index.js';
-import { Button, Icon, Row, Tag, Text, Touchable } from '../../../widgets/index.js';
+import { Icon, Row, Tag, Text, Touchable } from '../../../widgets/index.js';
 import { useChatFormats } from '../useChatFormats.js';
+import { AcknowledgeButton } from './AcknowledgeButton.js';
 import { DocumentContent, PhotoContent } from './FileContent.js';
 import { isPhoto } from './FilePreview.js';
 import { MessageFooter } from './MessageFooter.js';
-import { RefusalStatus, UploadStatus } from './OutboxStatus.js';
+import { OfflineWarning, RefusalStatus, UploadStatus } from './OutboxStatus.js';
 import { Quote } from './Quote.js';
 import { ShiftCard } from './ShiftCard.js';
 import { VoiceContent } from './VoicePlayer.js';
@@ -69,8 +69,6 @@ const MessageStatus = ({ message, onPress }) => {
  * onShowQuoted(seq) }`. The list recycles bubbles, so the parts that hold state are keyed.
  */
 export const MessageBubble = ({ message, showsSender, handlers }) => {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
   const ownId = useSelector(selectUserId);
   const messageKey = getMessageKey(message);
   const contentType = getContentType(message);
@@ -103,13 +101,9 @@ export const MessageBubble = ({ message, showsSender, handlers }) => {
       {Content && <Content key={messageKey} message={message} handlers={handlers} />}
       {Boolean(message.body) && contentType !== 'shift' && <Text>{message.body}</Text>}
       {needsAcknowledgement(message, ownId) && (
-        <Button
-          key={message.id}
-          label={t('chat.acknowledge')}
-          onPress={() => dispatch(acknowledgeMessage(message))}
-          style={styles.acknowledge}
-        />
+        <AcknowledgeButton key={message.id} message={message} style={styles.acknowledge} />
       )}
+      {message.urgent && !message.seq && !message.ack && <OfflineWarning />}
       <MessageStatus message={message} onPress={selectMessage} />
     </Pressable>
   );

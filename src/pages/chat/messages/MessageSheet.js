@@ -2,11 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { changeDraft, retractMessage, toQuote } from '../../../actions/chat/index.js';
-import { selectReceipts, selectRoom, selectUserId } from '../../../selectors/chat/index.js';
+import {
+  needsAcknowledgement,
+  selectReceipts,
+  selectRoom,
+  selectUserId,
+} from '../../../selectors/chat/index.js';
 import { Button, Card, Row, Sheet, Text, useDialog } from '../../../widgets/index.js';
 import { MemberCard } from '../MemberCard.js';
 import { useChatFormats } from '../useChatFormats.js';
 import { useOnShiftMembers } from '../useOnShiftMembers.js';
+import { AcknowledgeButton } from './AcknowledgeButton.js';
 import { useDiscardItem } from './OutboxStatus.js';
 
 const Receipts = ({ message, receipts }) => {
@@ -76,6 +82,7 @@ export const MessageSheet = ({ message, onClose, onDone }) => {
   const { t } = useTranslation();
   const { formatSender, formatDateTime, formatQuote } = useChatFormats();
   const confirmDiscard = useDiscardItem(message);
+  const ownId = useSelector(selectUserId);
   const receipts = useSelector(state => selectReceipts(state, message));
 
   return (
@@ -87,6 +94,9 @@ export const MessageSheet = ({ message, onClose, onDone }) => {
       <Card>
         <Text selectable>{message.body || formatQuote(toQuote(message))}</Text>
       </Card>
+      {needsAcknowledgement(message, ownId) && (
+        <AcknowledgeButton variant="filled" message={message} />
+      )}
       {message.seq ? (
         <StoredMessageActions message={message} onDone={onDone} />
       ) : (

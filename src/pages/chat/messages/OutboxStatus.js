@@ -6,6 +6,7 @@ import { discardOutboxItem } from '../../../actions/chat/index.js';
 import { COLORS } from '../../../globalStyles/index.js';
 import { outboxItemRetried } from '../../../reducers/index.js';
 import { selectUploadProgress } from '../../../selectors/chat/index.js';
+import { selectIsOffline } from '../../../selectors/index.js';
 import { Button, Column, IconAction, Row, Text, useDialog } from '../../../widgets/index.js';
 import { useChatFormats } from '../useChatFormats.js';
 import { VoiceTime } from './VoicePlayer.js';
@@ -76,6 +77,18 @@ export const UploadStatus = ({ item }) => {
         onPress={confirmDiscard}
       />
     </Row>
+  );
+};
+
+/** For an unsent urgent message, whose sheet has the members' call buttons. */
+export const OfflineWarning = () => {
+  const { t } = useTranslation();
+  const isOffline = useSelector(selectIsOffline);
+  if (!isOffline) return null;
+  return (
+    <Text role="alert" variant="label" color="danger">
+      {t('chat.urgentOffline')}
+    </Text>
   );
 };
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -5,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { createRecord } from '../../../actions/index.js';
 import { SPACING } from '../../../globalStyles/index.js';
 import { useRecord, useRecordQuery } from '../../../hooks/index.js';
+import { SCREENS } from '../../../routes.js';
 import { selectUserId } from '../../../selectors/chat/index.js';
 import { selectNow } from '../../../selectors/index.js';
 import { selectPendingRequests } from '../../../selectors/scheduling/index.js';
@@ -43,6 +45,7 @@ const useStatusTag = (message, shift, isOver) => {
 export const ShiftCard = ({ message }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const { formatInstantDate, formatTimeRange } = useChatFormats();
   const shift = useRecord('shifts', message.shiftId);
   const { start, end, role, departmentId } = shift ?? message.shift;
@@ -65,8 +68,15 @@ export const ShiftCard = ({ message }) => {
       </Column>
       {Boolean(message.body) && <Text>{message.body}</Text>}
       {statusTag ? (
-        <Row>
+        <Row wrap gap="none" justify="space-between">
           <Tag {...statusTag} />
+          {shift && !isOver && (
+            <Button
+              variant="plain"
+              label={t('chat.viewShift')}
+              onPress={() => navigation.navigate(SCREENS.SHIFT, { shiftId: shift.id })}
+            />
+          )}
         </Row>
       ) : (
         <Button label={t('chat.offerToTake')} onPress={requestPickup} />

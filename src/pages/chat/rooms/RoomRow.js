@@ -13,6 +13,11 @@ import { useChatFormats } from '../useChatFormats.js';
 
 export const ROOM_ICONS = { department: 'building-2', group: 'users' };
 
+const getOutboxTag = (items, t) => {
+  if (items.some(item => item.error)) return { tone: 'danger', label: t('chat.notSent') };
+  return items.some(item => !item.ack) ? { tone: 'caution', label: t('chat.pending') } : null;
+};
+
 const usePreview = (room, pendingMessages) => {
   const { t } = useTranslation();
   const { formatSender, formatQuote } = useChatFormats();
@@ -36,9 +41,9 @@ export const RoomRow = memo(({ room, isStriped, isSelected, onSelect }) => {
   const pendingMessages = useSelector(state => selectPendingMessages(state, room.id));
   const preview = usePreview(room, pendingMessages);
   const name = formatRoomName(room);
-  const tagLabels = [
-    room.unacknowledged > 0 && t('chat.urgent'),
-    pendingMessages.some(item => item.error) && t('chat.notSent'),
+  const tags = [
+    room.unacknowledged > 0 && { tone: 'danger', label: t('chat.urgent') },
+    getOutboxTag(pendingMessages, t),
   ].filter(Boolean);
   const unreadLabel = room.unread > 0 && t('chat.unreadCount', { count: room.unread });
 
@@ -49,7 +54,7 @@ export const RoomRow = memo(({ room, isStriped, isSelected, onSelect }) => {
 
   return (
     <Touchable
-      label={[name, unreadLabel, ...tagLabels, preview].filter(Boolean).join(', ')}
+      label={[name, unreadLabel, ...tags.map(tag => tag.label), preview].filter(Boolean).join(', ')}
       onPress={() => onSelect(room.id)}
       style={[styles.row, isStriped && styles.striped, isSelected && styles.selected]}
     >
@@ -74,8 +79,8 @@ export const RoomRow = memo(({ room, isStriped, isSelected, onSelect }) => {
           >
             {preview}
           </Text>
-          {tagLabels.map(label => (
-            <Tag key={label} tone="danger" label={label} />
+          {tags.map(tag => (
+            <Tag key={tag.label} {...tag} />
           ))}
           {room.unread > 0 && (
             <View style={styles.badge}>
