@@ -26,13 +26,18 @@ const convertResult = result => {
   return Array.isArray(result) ? result.map(toRecord) : toRecord(result);
 };
 
+// JIT compilation takes far longer than any of these queries runs. A statement turns it off,
+// because a connection pooler may refuse a startup option.
+const disableJit = (connection, done) => connection.query('set jit = off', done);
+
 /** A Knex pool that takes and returns camelCase names. `raw` resolves to an array of records. */
 export const connectDatabase = connectionString =>
   knex({
     client: 'pg',
-    // JIT compilation takes far longer than any of these queries runs.
-    connection: { connectionString, keepAlive: true, options: '-c jit=off' },
-    pool: { min: 0, max: 10 },
+    connection: { connectionString, keepAlive: true },
+    pool: { min: 0, max: 10, afterCreate: disableJit },
+    // Knex would print plain text among the JSON lines on standard output.
+    log: { warn: message => process.emitWarning(message) },
     acquireConnectionTimeout: 15_000,
     // Bound values can be residents' names or message text, which must not reach a log.
     compileSqlOnError: false,

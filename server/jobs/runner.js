@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { Logger, parseCronItems, run } from 'graphile-worker';
@@ -6,36 +7,46 @@ import noop from 'lodash/noop.js';
 const CONCURRENCY = 3;
 const RESTART_DELAY_MS = 2000;
 
-/** Runs queued jobs, and `schedules` of `{ task, match }`, where `match` is a cron pattern. */
-export const startJobRunner = async ({ settings, log, runTask, taskNames, schedules }) => {
-  const startRunner = () =>
-    run({
-      connectionString: settings.DATABASE_URL,
-      concurrency: CONCURRENCY,
-      maxPoolSize: CONCURRENCY + 1,
-      noHandleSignals: true,
-      logger: new Logger(() => (level, message) => {
-        if (level === 'error') log.error(message);
-      }),
-      taskList: Object.fromEntries(
-        taskNames.map(name => [name, payload => runTask(name, payload)])
-      ),
-      parsedCronItems: parseCronItems(schedules),
-    });
+const startWorkers = async ({ settings, log, runTask, taskNames, schedules }) => {
+  const runner = await run({
+    connectionString: settings.DATABASE_URL,
+    concurrency: CONCURRENCY,
+    maxPoolSize: CONCURRENCY + 1,
+    noHandleSignals: true,
+    // Without batching, a failure to record a job's result is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    logger: new Logger(() => (level, message) => {
+      if (level === 'error') log.error(message);
+    }),
+    taskList: Object.fromEntries(taskNames.map(name => [name, payload => runTask(name, payload)])),
+    parsedCronItems: parseCronItems(schedules),
+  });
+  // After that failure the workers take no more jobs, but their shutdown may never finish.
+  const failed = once(runner.events, 'pool:fatalError');
+  return {
+    exited: Promise.race([runner.promise, failed]).catch(noop),
+    stop: () => Promise.race([runner.stop(), failed]).catch(noop),
+  };
+};
 
-  let runner = await startRunner();
+/**
+ * Runs queued jobs, and `schedules` of `{ task, match }`, where `match` is a cron pattern.
+ * Graphile Worker stops itself when the database is unreachable, so this starts it again.
+ */
+export const startJobRunner = async options => {
+  let workers = await startWorkers(options);
   let isStopping = false;
 
-  // Graphile Worker stops itself when the database is unreachable for a while.
   const restartOnExit = async () => {
-    await runner?.promise.catch(noop);
-    runner = null;
+    await workers?.exited;
     if (isStopping) return;
+    await workers?.stop();
     await sleep(RESTART_DELAY_MS);
-    runner = await startRunner().catch(error =>
-      log.error({ err: error }, 'Job runner did not start')
-    );
-    if (isStopping) await runner?.stop();
+    if (isStopping) return;
+    workers = await startWorkers(options).catch(error => {
+      options.log.error({ err: error }, 'Job runner did not start');
+    });
+    if (isStopping) await workers?.stop();
     else restartOnExit();
   };
   restartOnExit();
@@ -43,7 +54,7 @@ export const startJobRunner = async ({ settings, log, runTask, taskNames, schedu
   return {
     stop: async () => {
       isStopping = true;
-      await runner?.stop();
+      await workers?.stop();
     },
   };
 };

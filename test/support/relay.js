@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
-/** A TCP relay to a loopback port, which a test can cut as a failing network would. */
-export const startRelay = async targetPort => {
+/** A TCP relay on loopback, which a test can cut as a failing network would. */
+export const startRelay = async (targetPort, targetHost = '127.0.0.1') => {
   const sockets = new Set();
   let isConnected = true;
   let remainingUploadBytes = Infinity;
@@ -23,7 +23,7 @@ export const startRelay = async targetPort => {
       client.destroy();
       return;
     }
-    const upstream = connect({ port: targetPort, host: '127.0.0.1', noDelay: true });
+    const upstream = connect({ port: targetPort, host: targetHost, noDelay: true });
     client.on('data', chunk => {
       remainingUploadBytes -= chunk.length;
       if (remainingUploadBytes <= 0) disconnect();

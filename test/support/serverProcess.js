@@ -3,9 +3,17 @@ import { once } from 'node:events';
 
 import { createHttpClient, waitUntil } from './server.js';
 
-/** Runs `npm run server`'s script as another process on the test server's database and media. */
-export const startServerProcess = async ({ settings }, environment = {}) => {
-  const child = spawn(process.execPath, ['server/main.js'], {
+/**
+ * Runs `npm run server`'s script as another process on the test server's database and media.
+ * With `maxFileBlocks`, the kernel fails its writes past that many 512-byte blocks of a file.
+ */
+export const startServerProcess = async (
+  { settings },
+  environment = {},
+  { maxFileBlocks } = {}
+) => {
+  const script = `${maxFileBlocks ? `ulimit -f ${maxFileBlocks};` : ''} exec "$0" server/main.js`;
+  const child = spawn('sh', ['-c', script, process.execPath], {
     env: { ...process.env, ...settings, PORT: 0, ...environment },
   });
   const exited = once(child, 'exit');

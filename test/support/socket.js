@@ -22,6 +22,12 @@ export const openTestSocket = async ({ baseUrl, accessToken }) => {
     /** Resolves to the first frame that has every property of `expected`. */
     waitForFrame: expected => waitUntil(() => frames.find(frame => isMatch(frame, expected))),
     waitForCloseCode: () => waitUntil(() => closeCode),
+    /** Resolves to whether the server answers a ping, rather than closing the socket. */
+    isAccepted: async () => {
+      socket.send(JSON.stringify({ type: 'ping' }));
+      await waitUntil(() => closeCode || frames.some(({ type }) => type === 'pong'));
+      return !closeCode;
+    },
     close: () => socket.close(),
   };
 };

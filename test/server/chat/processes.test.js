@@ -4,9 +4,16 @@ import { after, test } from 'node:test';
 import map from 'lodash/map.js';
 import range from 'lodash/range.js';
 
-import { startTestServer, waitUntil } from '../../support/server.js';
+import { startTestServer } from '../../support/server.js';
 import { startServerProcess } from '../../support/serverProcess.js';
-import { connectToRoom, createGroup, listHistory, PDF_BYTES, uploadFile } from './support.js';
+import {
+  connectToRoom,
+  createGroup,
+  listHistory,
+  PDF_BYTES,
+  reconnectToRoom,
+  uploadFile,
+} from './support.js';
 
 const server = await startTestServer({ LOG_LEVEL: 'silent' });
 const secondProcess = await startServerProcess(server);
@@ -95,13 +102,7 @@ test('a process that loses its listener closes its sockets, then delivers again'
     where datname = current_database() and application_name = 'wardlark-listener'`);
   assert.equal(await local.waitForCloseCode(), 1013);
 
-  const reconnected = await waitUntil(async () => {
-    const connection = await connectToRoom(admin, room);
-    const { socket, frames } = connection;
-    connection.send({ type: 'ping' });
-    await waitUntil(() => frames.length > 0 || socket.readyState === socket.CLOSED);
-    return frames.length > 0 && connection;
-  });
+  const reconnected = await reconnectToRoom(admin, room);
   await reconnected.sendMessage({ body: 'Back' });
   assert.deepEqual(map(await reconnected.waitForMessages(1), 'body'), ['Back']);
 });

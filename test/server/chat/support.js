@@ -52,6 +52,13 @@ export const connectToRoom = async (client, room) => {
   };
 };
 
+/** Like connectToRoom, but retries for as long as a recovering server refuses the socket. */
+export const reconnectToRoom = (client, room) =>
+  waitUntil(async () => {
+    const connection = await connectToRoom(client, room).catch(() => null);
+    return (await connection?.isAccepted()) && connection;
+  });
+
 /** A new group of `members`. Resolves to the room followed by each member's connection. */
 export const openGroup = async (admin, members) => {
   const room = await createGroup(admin, members);
