@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 
 import {
@@ -46,7 +47,10 @@ const registerRoute = (app, route, { authenticate, createContext }) => {
     url,
     bodyLimit,
     schema: pickBy({ summary, params, body, querystring: query, security: isPublic && [] }),
-    config: { rateLimit: rateLimit && { max: rateLimit } },
+    config: {
+      rateLimit: rateLimit && { max: rateLimit },
+      ...pick(route, 'permission', 'status', 'multipart'),
+    },
     onRequest: isPublic ? [] : [authorizeRequest],
     handler: async (request, reply) => {
       const context = { ...createContext(), ...request.caller };
@@ -61,6 +65,7 @@ const registerRoute = (app, route, { authenticate, createContext }) => {
  * Registers route descriptions. Each has `method`, `url`, `summary`, `permission` and
  * `handler(context, request, reply)`, and may have:
  * - `body`, `query`, `params`: JSON schemas. Path parameters default to UUIDs.
+ * - `multipart`: true when the handler reads a multipart body with the part `file`.
  * - `status`: the success status, 200 by default.
  * - `transaction`: whether the handler runs in one, true by default except for GET.
  * - `rateLimit`: calls per person per minute, in place of the general limit.

@@ -2,12 +2,12 @@ import helmet from '@fastify/helmet';
 import jwt from '@fastify/jwt';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import fastify from 'fastify';
 
 import { ApiError } from '../../domain/index.js';
 import { sendError } from './errors.js';
+import { registerOpenApi } from './openApi.js';
 
 const MAX_JSON_BYTES = 1024 * 1024;
 const MAX_FRAME_BYTES = 64 * 1024;
@@ -17,12 +17,6 @@ const REQUEST_TIMEOUT_MS = 10 * 60_000;
 const LOG_SERIALIZERS = {
   req: request => ({ method: request.method, path: request.url.split('?')[0] }),
   err: error => ({ type: error.name, code: error.code, stack: error.stack }),
-};
-
-const OPENAPI_HEADER = {
-  info: { title: 'Wardlark API', version: '1' },
-  components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-  security: [{ bearer: [] }],
 };
 
 /** A Fastify instance with the plugins that every area relies on. */
@@ -58,8 +52,7 @@ export const createHttpServer = async ({ clock, settings }) => {
     errorResponseBuilder: (request, { max }) =>
       new ApiError(429, 'rate_limited', `More than ${max} requests in one minute`),
   });
-  await app.register(swagger, { openapi: OPENAPI_HEADER });
-  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  await registerOpenApi(app);
   app.decorateRequest('caller', null);
   return app;
 };

@@ -1,6 +1,6 @@
 import { ApiError, assertPermission, parseBody } from '../../domain/index.js';
 import { toApiError } from '../http/index.js';
-import { dropConnection } from './connections.js';
+import { dropConnection, sendFrames } from './connections.js';
 
 const PAUSE_AT_PENDING_COUNT = 256;
 const RESUME_AT_PENDING_COUNT = 64;
@@ -23,7 +23,7 @@ export const readFrames = (connection, eventsByType, log) => {
   let pendingCount = 0;
 
   const handleFrame = ({ type, ...fields }) => {
-    if (type === 'ping') return socket.send('{"type":"pong"}');
+    if (type === 'ping') return sendFrames([connection], [{ type: 'pong' }]);
     const event = eventsByType.get(type);
     if (!event) throw new ApiError(422, 'invalid_input', 'type is not a known event');
     assertPermission(user, event.permission);
@@ -43,7 +43,7 @@ export const readFrames = (connection, eventsByType, log) => {
       const clientId = typeof frame?.clientId === 'string' ? frame.clientId : undefined;
       const apiError = toApiError(error, log);
       const { status } = apiError;
-      socket.send(JSON.stringify({ type: 'error', clientId, status, ...apiError.toJSON() }));
+      sendFrames([connection], [{ type: 'error', clientId, status, ...apiError.toJSON() }]);
       // The client will send this frame again, so its later frames must not overtake it.
       if (status >= 500) dropConnection(connection);
     } finally {
