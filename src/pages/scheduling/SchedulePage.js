@@ -36,7 +36,7 @@ export const SchedulePage = ({ navigation, route }) => {
   const hasWeekControls = view === 'week' && Boolean(departmentId);
 
   // The controls respond to a tap first, and the content follows in an interruptible render.
-  const contentView = useDeferredValue(view);
+  const contentView = useDeferredValue(view, null);
   const week = {
     departmentId: useDeferredValue(departmentId),
     weekStart: useDeferredValue(weekStart),
