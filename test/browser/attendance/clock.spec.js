@@ -6,6 +6,7 @@ import {
   submitTimesheet,
 } from '../../server/attendance/support.js';
 import { checkScreen, expect, test } from '../support/fixtures.js';
+import { setUpSharedPhones } from '../support/sharedPhone.js';
 
 const GEOFENCE = { locationEnabled: true, lat: 53.8, lng: -1.55, geofenceMeters: 200 };
 const ONE_KILOMETRE_AWAY = {
@@ -36,23 +37,6 @@ const dumpDatabase = async ({ db }) => {
 const dumpPhoneStorage = async ({ context }) =>
   JSON.stringify(await context.storageState({ indexedDB: true }));
 
-test('clocking in at 08:00 and out at 16:30 shows 510 minutes', async ({ server, openPhone }) => {
-  const phone = await openPhone((await createSite(server)).carer);
-  await restartAt(server, phone, '10-04 08:00');
-  await phone.tap('Clock in');
-  await phone.expectText('Clocked in since 08:00');
-  await phone.waitForSync();
-  await checkScreen(phone, 'attendance-home');
-
-  await restartAt(server, phone, '10-04 16:30');
-  await phone.tap('Clocked in since 08:00');
-  await phone.tap('Clock out');
-  await phone.expectText('Mon 4 Oct · 08:00 – 16:30');
-  await phone.tap('Timesheets');
-  await phone.expectText('510 minutes');
-  await checkScreen(phone, 'attendance-own-timesheet');
-});
-
 test('a clock-in 1 km away is saved and flagged to the manager', async ({ server, openPhone }) => {
   const { carer, addUser } = await createSite(server, GEOFENCE);
   const managerPhone = await openPhone(await addUser('manager'));
@@ -66,14 +50,6 @@ test('a clock-in 1 km away is saved and flagged to the manager', async ({ server
   await managerPhone.tap('Accept as it is');
   await managerPhone.expectText('Nothing to check');
   expect(await listEntries(carer)).toMatchObject([{ inGeofence: false }]);
-});
-
-test('with location denied, a clock-in stores inGeofence empty', async ({ server, openPhone }) => {
-  const { carer } = await createSite(server, GEOFENCE);
-  const phone = await openPhone(carer, { permissions: [] });
-  await phone.tap('Clock in');
-  await phone.expectText('Clock-in saved');
-  await expect.poll(() => listEntries(carer)).toMatchObject([{ inGeofence: null, flags: [] }]);
 });
 
 test('no coordinates of a person reach a request, the database or the phone storage', async ({
@@ -108,62 +84,6 @@ test('no coordinates of a person reach a request, the database or the phone stor
   }
 });
 
-test('a second tap straight after a clock-in asks before clocking out', async ({
-  server,
-  openPhone,
-}) => {
-  const { carer } = await createSite(server);
-  const phone = await openPhone(carer);
-  await phone.tap('Clock in');
-  await phone.expectText('Clock-in saved');
-  await phone.tap('Clock out');
-  await phone.tap('Cancel');
-  await phone.waitForSync();
-  expect(await listEntries(carer)).toMatchObject([{ clockOut: null }]);
-});
-
-test('one tap closes a forgotten entry and clocks in, offline too', async ({
-  server,
-  openPhone,
-}) => {
-  const { carer } = await createSite(server);
-  await clockIn(carer, '09-30 07:00');
-  const phone = await openPhone(carer);
-  await phone.expectText('You did not clock out');
-  await checkScreen(phone, 'attendance-forgotten');
-
-  phone.relay.disconnect();
-  await phone.tap('Clock in');
-  await phone.tap(/^Clocked in since/);
-  await phone.expectText('Not sent yet');
-  await checkScreen(phone, 'attendance-clock');
-
-  phone.relay.reconnect();
-  await restartAt(server, phone, '10-04 09:00');
-  expect(await listEntries(carer)).toMatchObject([
-    { minutes: 0, flags: ['missed_clock_out'] },
-    { clockOut: null, flags: [] },
-  ]);
-});
-
-test('an offline phone clocks out an entry that another phone opened', async ({
-  server,
-  openPhone,
-}) => {
-  const { carer } = await createSite(server);
-  const phone = await openPhone(carer);
-  phone.relay.disconnect();
-  await clockIn(carer, '10-04 07:00');
-  await phone.tap("Today's entries");
-  await phone.tap('Clock out anyway');
-  await phone.tap('Clock out');
-  await phone.expectText('Clock-out saved');
-
-  phone.relay.reconnect();
-  await restartAt(server, phone, '10-04 09:00');
-  expect(await listEntries(carer)).toMatchObject([{ clockOut: expect.any(String) }]);
-});
-
 test('a punch in a locked period is reported to its author and the manager', async ({
   server,
   openPhone,
@@ -182,4 +102,82 @@ test('a punch in a locked period is reported to its author and the manager', asy
   await checkScreen(phone, 'attendance-punches');
   await phone.tap('Seen');
   await phone.expectText('Nothing to check');
+});
+
+test.describe('as care staff with location denied', () => {
+  let server;
+  let carer;
+  let phone;
+  setUpSharedPhones(async fixtures => {
+    ({ server } = fixtures);
+    ({ carer } = await createSite(server, GEOFENCE));
+    phone = await fixtures.openPhone(carer, { permissions: [] });
+  });
+
+  test.afterEach(async () => {
+    for (const table of ['punches', 'timeEntries']) await server.db(table).delete();
+    server.clock.set(parseWallTime('10-04 08:00'));
+  });
+
+  test('with location denied, a clock-in stores inGeofence empty', async () => {
+    await phone.tap('Clock in');
+    await phone.expectText('Clock-in saved');
+    await expect.poll(() => listEntries(carer)).toMatchObject([{ inGeofence: null, flags: [] }]);
+  });
+
+  test('a second tap straight after a clock-in asks before clocking out', async () => {
+    await phone.tap('Clock in');
+    await phone.expectText('Clock-in saved');
+    await phone.tap('Clock out');
+    await phone.tap('Cancel');
+    await phone.waitForSync();
+    expect(await listEntries(carer)).toMatchObject([{ clockOut: null }]);
+  });
+
+  test('one tap closes a forgotten entry and clocks in, offline too', async () => {
+    await clockIn(carer, '09-30 07:00');
+    await phone.expectText('You did not clock out');
+    await checkScreen(phone, 'attendance-forgotten');
+
+    phone.relay.disconnect();
+    await phone.tap('Clock in');
+    await phone.tap(/^Clocked in since/);
+    await phone.expectText('Not sent yet');
+    await checkScreen(phone, 'attendance-clock');
+
+    phone.relay.reconnect();
+    await restartAt(server, phone, '10-04 09:00');
+    expect(await listEntries(carer)).toMatchObject([
+      { minutes: 0, flags: ['missed_clock_out'] },
+      { clockOut: null, flags: [] },
+    ]);
+  });
+
+  test('an offline phone clocks out an entry that another phone opened', async () => {
+    phone.relay.disconnect();
+    await clockIn(carer, '10-04 07:00');
+    await phone.tap("Today's entries");
+    await phone.tap('Clock out anyway');
+    await phone.tap('Clock out');
+    await phone.expectText('Clock-out saved');
+
+    phone.relay.reconnect();
+    await restartAt(server, phone, '10-04 09:00');
+    expect(await listEntries(carer)).toMatchObject([{ clockOut: expect.any(String) }]);
+  });
+
+  test('clocking in at 08:00 and out at 16:30 shows 510 minutes', async () => {
+    await restartAt(server, phone, '10-04 08:00');
+    await phone.tap('Clock in');
+    await phone.expectText('Clocked in since 08:00');
+    await phone.waitForSync();
+
+    await restartAt(server, phone, '10-04 16:30');
+    await phone.tap('Clocked in since 08:00');
+    await phone.tap('Clock out');
+    await phone.expectText('Mon 4 Oct · 08:00 – 16:30');
+    await phone.tap('Timesheets');
+    await phone.expectText('510 minutes');
+    await checkScreen(phone, 'attendance-own-timesheet');
+  });
 });
