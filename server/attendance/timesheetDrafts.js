@@ -6,22 +6,28 @@ import { queryTable } from '../database/index.js';
 
 const PERIOD_SETTINGS = ['payPeriod', 'payPeriodAnchor', 'timezone'];
 
-const listUserIdsWithEntries = (context, { start, end }) =>
-  queryTable(context, 'timeEntries')
+const listUncoveredUserIds = (context, { start, end }) => {
+  const coveringTimesheets = queryTable(context, 'timesheets')
+    .where('end', '>', start)
+    .whereRaw('user_id = time_entries.user_id and start <= clock_in and clock_in < "end"');
+  return queryTable(context, 'timeEntries')
     .where('clockIn', '>=', start)
     .where('clockIn', '<', end)
+    .whereNotExists(coveringTimesheets)
     .groupBy('userId')
     .orderBy('userId')
     .pluck('user_id');
+};
 
 /**
  * Adds a draft for each part of the pay period that none of a person's timesheets covers.
- * Without `userId`, it does so for everyone who has an entry in the period.
+ * Without `userId`, it does so for everyone who has an entry in such a part.
  */
 export const createMissingDrafts = async (context, { from, to }, userId) => {
   const { id: facilityId, timezone } = context.facility;
   const range = getInstantRange(from, to, timezone);
-  const userIds = userId ? [userId] : await listUserIdsWithEntries(context, range);
+  const userIds = userId ? [userId] : await listUncoveredUserIds(context, range);
+  if (userIds.length === 0) return;
   const timesheets = await queryTable(context, 'timesheets')
     .whereIn('userId', userIds)
     .where('end', '>', range.start)

@@ -2,9 +2,9 @@ import pick from 'lodash/pick.js';
 
 import { appointmentChangeSchema, newAppointmentSchema } from '../../domain/care/index.js';
 import { DATE, defineListQuery, ID } from '../../domain/index.js';
-import { getRecord, listPage, queryTable } from '../database/index.js';
+import { getRecord, queryTable } from '../database/index.js';
 import { createAppointment, updateAppointment } from './appointments.js';
-import { filterByDates } from './queries.js';
+import { filterByDates, listCarePage } from './queries.js';
 
 export const appointmentRoutes = [
   {
@@ -17,7 +17,7 @@ export const appointmentRoutes = [
       const appointments = queryTable(context, 'appointments')
         .where(pick(query, 'residentId'))
         .modify(filterByDates, 'start', query, context.facility.timezone);
-      return listPage(appointments, query, { orderBy: ['start', 'id'] });
+      return listCarePage(appointments, query, ['start', 'id']);
     },
   },
   {

@@ -9,10 +9,11 @@ import {
   newInterventionSchema,
 } from '../../domain/care/index.js';
 import { BOOLEAN, DATE, defineEnum, defineListQuery, ID } from '../../domain/index.js';
-import { getRecord, listPage, queryTable } from '../database/index.js';
+import { getRecord, queryTable } from '../database/index.js';
 import { createCarePlan, getCarePlan, updateCarePlan } from './carePlans.js';
 import { createInterventionLog, listInterventionLogs } from './interventionLogs.js';
 import { createIntervention, updateIntervention } from './interventions.js';
+import { listCarePage } from './queries.js';
 
 export const carePlanRoutes = [
   {
@@ -22,7 +23,10 @@ export const carePlanRoutes = [
     permission: 'care.read',
     query: defineListQuery({ residentId: ID, status: defineEnum(CARE_PLAN_STATUSES) }),
     handler: (context, { query }) =>
-      listPage(queryTable(context, 'carePlans').where(pick(query, 'residentId', 'status')), query),
+      listCarePage(
+        queryTable(context, 'carePlans').where(pick(query, 'residentId', 'status')),
+        query
+      ),
   },
   {
     method: 'GET',
@@ -56,7 +60,7 @@ export const carePlanRoutes = [
     query: defineListQuery({ carePlanId: ID, activeOnly: BOOLEAN }),
     handler: (context, { query }) => {
       const table = query.activeOnly ? 'activeInterventions' : 'interventions';
-      return listPage(queryTable(context, table).where(pick(query, 'carePlanId')), query);
+      return listCarePage(queryTable(context, table).where(pick(query, 'carePlanId')), query);
     },
   },
   {

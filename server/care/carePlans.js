@@ -48,6 +48,8 @@ const completePlanChange = async (context, before, plan, interventions) => {
   await recordAudit(context, 'care-plans', before ? 'update' : 'create', { before, after });
   await publishChange(context, 'care-plans', [plan.id]);
   await publishChange(context, 'interventions', map(interventions, 'id'));
+  // Phones dropped the closed plan's latest logs, without which its interventions show as due.
+  if (before?.status === 'closed') await publishChange(context, 'intervention-logs');
   return { ...plan, related: { interventions } };
 };
 

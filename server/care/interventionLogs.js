@@ -1,9 +1,9 @@
 import pick from 'lodash/pick.js';
 
 import { listLogFlags } from '../../domain/care/index.js';
-import { getRecord, insertRecord, listPage, queryTable } from '../database/index.js';
+import { getRecord, insertRecord, queryTable } from '../database/index.js';
 import { publishChange } from '../live/index.js';
-import { filterByDates, isRepeatedCreate } from './queries.js';
+import { filterByDates, isRepeatedCreate, listCarePage } from './queries.js';
 
 /** Stores the log whatever has since happened to its plan. A resend returns the stored log. */
 export const createInterventionLog = async (context, body) => {
@@ -30,5 +30,5 @@ export const listInterventionLogs = (context, query) => {
     .where(pick(query, 'carePlanId', 'interventionId'))
     .modify(filterByDates, 'effectiveAt', query, context.facility.timezone);
   const orderBy = query.latest ? ['interventionId'] : ['effectiveAt', 'id'];
-  return listPage(logs, query, { orderBy });
+  return listCarePage(logs, query, orderBy);
 };

@@ -2,7 +2,10 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 
 import { addDays, ApiError, resolveWallTime } from '../../domain/index.js';
-import { acquireLock, queryTable } from '../database/index.js';
+import { acquireLock, listPage, queryTable } from '../database/index.js';
+
+// Every phone pulls these lists, and converting a page's rows blocks all other requests.
+const PAGE_SIZE = 500;
 
 /**
  * A create that is repeated after a lost response is applied as an edit of this version, so that
@@ -19,6 +22,9 @@ export const isRepeatedCreate = async (context, table, keys) => {
   await acquireLock(context, `${table}:${keys.id}`);
   return Boolean(await queryTable(context, table).where(keys).first('id'));
 };
+
+export const listCarePage = (builder, query, orderBy = ['id']) =>
+  listPage(builder, query, { orderBy, pageSize: PAGE_SIZE });
 
 export const hasChanges = (record, fields) => !isEqual(pick(record, Object.keys(fields)), fields);
 

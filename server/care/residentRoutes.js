@@ -7,7 +7,8 @@ import {
   residentChangeSchema,
 } from '../../domain/care/index.js';
 import { defineEnum, defineListQuery, ID } from '../../domain/index.js';
-import { getRecord, listPage, queryTable } from '../database/index.js';
+import { getRecord, queryTable } from '../database/index.js';
+import { listCarePage } from './queries.js';
 import {
   createResident,
   markResidentAway,
@@ -23,7 +24,7 @@ export const residentRoutes = [
     permission: 'care.read',
     query: defineListQuery({ status: defineEnum(RESIDENT_STATUSES), departmentId: ID }),
     handler: (context, { query }) =>
-      listPage(
+      listCarePage(
         queryTable(context, 'residents').where(pick(query, 'status', 'departmentId')),
         query
       ),

@@ -3,9 +3,8 @@ import pick from 'lodash/pick.js';
 
 import { listResidentDoses } from '../../../domain/care/medication/index.js';
 import { ApiError, getLocalDate, resolveWallTime } from '../../../domain/index.js';
-import { getRecord, listPage, queryTable } from '../../database/index.js';
-
-const PAGE_SIZE = 500;
+import { getRecord, queryTable } from '../../database/index.js';
+import { listCarePage } from '../queries.js';
 
 // Written as in the partial index that serves it.
 const NEEDS_REVIEW_SQL = "flags <> '{}' and resolved_at is null";
@@ -26,7 +25,7 @@ export const listOrders = (context, query) => {
     const entries = queryTable(context, 'marEntries').whereRaw(NEEDS_REVIEW_SQL);
     orders.whereIn('id', entries.select('medOrderId'));
   }
-  return listPage(orders, query, { pageSize: PAGE_SIZE });
+  return listCarePage(orders, query);
 };
 
 /** A page of the current orders, each with the `entryId` of its last given dose. */
@@ -40,7 +39,7 @@ const listLastGivenIds = (context, cursor) => {
     .limit(1)
     .as('entryId');
   const orders = queryOrders(context, { from: getLocalDate(now, facility.timezone) });
-  return listPage(orders.select('id', lastGivenId), { cursor }, { pageSize: PAGE_SIZE });
+  return listCarePage(orders.select('id', lastGivenId), { cursor });
 };
 
 /** Lists stored entries, corrected and duplicate ones included, by date and then arrival. */
@@ -49,8 +48,7 @@ export const listEntries = async (context, query) => {
   if (query.from) entries.where('date', '>=', query.from);
   if (query.to) entries.where('date', '<=', query.to);
   if (query.needsReview) entries.whereRaw(NEEDS_REVIEW_SQL);
-  if (!query.lastGiven)
-    return listPage(entries, query, { orderBy: ['date', 'seq'], pageSize: PAGE_SIZE });
+  if (!query.lastGiven) return listCarePage(entries, query, ['date', 'seq']);
 
   const { items, next } = await listLastGivenIds(context, query.cursor);
   return { items: await entries.whereRaw('id = any(?)', [map(items, 'entryId')]), next };

@@ -64,9 +64,11 @@ export const ResidentsPage = ({ navigation }) => {
     searchText,
     ({ name, room }) => `${name} ${room}`
   );
+  const emptyHintKey =
+    canManage && status === 'active' ? 'residents.addHint' : `residents.emptyHint.${status}`;
   const [emptyTitle, emptyMessage] =
     residents.length === 0
-      ? [t(`residents.empty.${status}`), t(`residents.emptyHint.${status}`)]
+      ? [t(`residents.empty.${status}`), t(emptyHintKey)]
       : [t('common.noMatches'), t('care.noMatchesHint')];
 
   return (

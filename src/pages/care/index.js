@@ -9,6 +9,7 @@ import { ResidentPage } from './ResidentPage.js';
 export { UpcomingAppointments } from './appointments/UpcomingAppointments.js';
 export { CarePlansTile } from './plans/CarePlansTile.js';
 export { ResidentsPage } from './ResidentsPage.js';
+export { useRecordEditor } from './useRecordEditor.js';
 
 export const carePages = {
   [SCREENS.RESIDENT]: ResidentPage,

@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 
 import { createCareFacility } from '../../support/care.js';
 import { startTestServer } from '../../support/server.js';
+import { openTestSocket } from '../../support/socket.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -88,4 +89,13 @@ test("a discharged resident's plan cannot be reopened", async () => {
   await assert.rejects(updatePlan(closedPlan, { status: 'active' }), {
     code: 'resident_discharged',
   });
+});
+
+test('reopening a plan makes phones pull the latest logs again', async context => {
+  const closed = await updatePlan(await addPlan(resident), { status: 'closed' });
+  const socket = await openTestSocket(nurse);
+  context.after(() => socket.close());
+  await updatePlan(closed, { status: 'active' });
+  const frame = await socket.waitForFrame({ resource: 'intervention-logs' });
+  assert.deepEqual(frame, { type: 'records.changed', resource: 'intervention-logs' });
 });

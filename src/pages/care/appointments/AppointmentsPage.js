@@ -4,7 +4,11 @@ import { useSelector } from 'react-redux';
 
 import { addDays, getInstantRange } from '../../../../domain/index.js';
 import { usePermission, useRecordQuery } from '../../../hooks/index.js';
-import { selectAppointments, selectResidentsById } from '../../../selectors/care/index.js';
+import {
+  selectActiveResidents,
+  selectAppointments,
+  selectResidentsById,
+} from '../../../selectors/care/index.js';
 import { selectTimezone, selectToday } from '../../../selectors/index.js';
 import { Page, ResourceLoadState, SegmentedControl } from '../../../widgets/index.js';
 import { useDischargedResidents } from '../useDischargedResidents.js';
@@ -21,6 +25,7 @@ export const AppointmentsPage = () => {
   const timezone = useSelector(selectTimezone);
   const appointments = useSelector(selectAppointments);
   const residentsById = useSelector(selectResidentsById);
+  const hasResidents = useSelector(state => selectActiveResidents(state).length > 0);
   const [period, setPeriod] = useState('upcoming');
 
   const isPast = period === 'past';
@@ -41,7 +46,7 @@ export const AppointmentsPage = () => {
     <Page
       title={t('appointments.title')}
       scroll={false}
-      footer={canManage && <AddAppointmentButton />}
+      footer={canManage && hasResidents && <AddAppointmentButton />}
     >
       <SegmentedControl
         options={PERIODS.map(value => ({ value, label: t(`appointments.period.${value}`) }))}

@@ -50,9 +50,10 @@ export const MarTab = ({ resident }) => {
   const orders = useSelector(state => selectResidentOrders(state, resident.id));
   const entries = useSelector(state => selectResidentEntries(state, resident.id));
   const unloadedResource = useSelector(selectUnloadedMarResource);
-  const [dayOffset, setDayOffset] = useState(0);
+  // Null follows today. Any other date stays in view when midnight passes.
+  const [chosenDate, setChosenDate] = useState(null);
   const [openDose, setOpenDose] = useState(null);
-  const date = addDays(today, dayOffset);
+  const date = chosenDate ?? today;
   const loadState = useMarHistory(resident.id, date);
 
   if (unloadedResource) return <ResourceLoadState resource={unloadedResource} />;
@@ -64,6 +65,11 @@ export const MarTab = ({ resident }) => {
     createdAt < end && (!stoppedAt || stoppedAt >= start) && (!endDate || endDate >= date);
   const shownOrders = orders.filter(order => wasOpen(order) || listOrderDoses(order).length > 0);
   const [prnOrders, scheduledOrders] = partition(shownOrders, 'prn');
+
+  const stepDate = step => {
+    const nextDate = addDays(date, step);
+    setChosenDate(nextDate === today ? null : nextDate);
+  };
 
   const openOrderForm = orderId =>
     navigation.navigate(SCREENS.ORDER_FORM, { residentId: resident.id, orderId });
@@ -91,7 +97,7 @@ export const MarTab = ({ resident }) => {
         label={joinDetails(date === today && t('common.today'), formatDate(date, 'long'))}
         previousLabel={t('mar.previousDay')}
         nextLabel={t('mar.nextDay')}
-        onStep={step => setDayOffset(dayOffset + step)}
+        onStep={stepDate}
       />
       <LoadState {...loadState}>
         {renderSection(t('mar.scheduled'), scheduledOrders)}
