@@ -3,6 +3,7 @@ import { randomInt } from 'node:crypto';
 import times from 'lodash/times.js';
 
 import { addMinutes, ApiError } from '../../domain/index.js';
+import { acquireLock } from '../database/index.js';
 import { queueJobs } from '../jobs/index.js';
 import { CODE_MAILS } from './codeMails.js';
 import { hashSecret } from './secrets.js';
@@ -48,10 +49,17 @@ export const sendAccountCode = async ({ db, mailer, now, settings }, { userId, p
 
 /** Consumes the code, with every other code of its user, and returns that user. */
 export const redeemAccountCode = async ({ db, now }, code, purpose) => {
-  const [row] = await db('accountCodes')
-    .where({ codeHash: hashCode(code), purpose })
-    .where('expiresAt', '>', now)
-    .delete('*');
+  const queryCode = () =>
+    db('accountCodes')
+      .where({ codeHash: hashCode(code), purpose })
+      .where('expiresAt', '>', now);
+  const facility = await db('users')
+    .whereIn('id', queryCode().select('userId'))
+    .first('facilityId as id');
+  // A deactivation holds this lock while it deletes codes, so the other order would deadlock.
+  if (facility) await acquireLock({ db, facility }, 'users');
+
+  const [row] = await queryCode().delete('*');
   const user =
     row &&
     (await db('users')

@@ -4,9 +4,9 @@ import get from 'lodash/get.js';
 import { replaceField } from './routeTable.js';
 
 /** Set TEST_SEED to try other values. A failure's message has the whole request. */
-const SEED = Number(process.env.TEST_SEED ?? 1);
+export const SEED = Number(process.env.TEST_SEED ?? 1);
 
-const ODD_TEXTS = [
+export const ODD_TEXTS = [
   '',
   ' ',
   '\0',

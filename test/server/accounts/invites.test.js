@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { generateEmail, SAMPLE_PASSWORD, startTestServer } from '../../support/server.js';
+import { acquireLock } from '../../../server/database/index.js';
+import {
+  generateEmail,
+  SAMPLE_PASSWORD,
+  startTestServer,
+  waitUntil,
+} from '../../support/server.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -84,4 +90,40 @@ test("another facility's department gets 404 and creates no user", async () => {
     status: 404,
   });
   assert.deepEqual(await server.db('users').where({ email }), []);
+});
+
+test('accepting during a deactivation is refused, with no deadlock', async () => {
+  const email = generateEmail('nurse');
+  const { id } = await admin.post('/invites', {
+    email,
+    name: 'Wen',
+    role: 'nurse',
+    departmentIds: [],
+  });
+  const body = {
+    code: await server.mailCatcher.waitForCode(email),
+    name: 'Wen',
+    password: SAMPLE_PASSWORD,
+  };
+  const waitForBlockedQueries = count =>
+    waitUntil(async () => {
+      const rows = await server
+        .db('pgStatActivity')
+        .whereRaw("datname = current_database() and wait_event = 'advisory'");
+      return rows.length === count;
+    });
+
+  // Holding the staff lock queues the two requests in this order.
+  const requests = await server.db.transaction(async db => {
+    await acquireLock({ db, facility: { id: admin.facilityId } }, 'users');
+    const deactivation = admin.request('PATCH', `/users/${id}`, { active: false });
+    await waitForBlockedQueries(1);
+    const acceptance = server.anonymous.request('POST', '/auth/accept-invite', body);
+    await waitForBlockedQueries(2);
+    return [deactivation, acceptance];
+  });
+  assert.deepEqual(
+    (await Promise.all(requests)).map(({ status }) => status),
+    [200, 422]
+  );
 });

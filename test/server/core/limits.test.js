@@ -6,6 +6,7 @@ import { after, test } from 'node:test';
 import noop from 'lodash/noop.js';
 import times from 'lodash/times.js';
 
+import { addDays } from '../../../domain/index.js';
 import { generateEmail, startTestServer, waitUntil } from '../../support/server.js';
 import { openTestSocket } from '../../support/socket.js';
 
@@ -14,7 +15,7 @@ const REQUESTS_PER_MINUTE = 50;
 
 const server = await startTestServer({ REQUESTS_PER_MINUTE, LOG_LEVEL: 'silent' });
 after(server.close);
-const { admin, addUser } = await server.createFacility();
+const { admin, facility, department, addUser } = await server.createFacility();
 const { routes } = server.app.wardlark;
 
 /** Sends `limit` + 1 copies of a request at once, and resolves to the codes of those that get 429. */
@@ -69,6 +70,64 @@ test('a list takes 200 ids, and no more', async () => {
   assert.deepEqual(await listByIds(200), { items: [] });
   await assert.rejects(listByIds(201), { status: 422 });
 });
+
+const FIRST_DATE = addDays(server.clock.now().slice(0, 10), 2);
+
+const requestDateRange = (method, path, dayCount) => {
+  const range = {
+    departmentId: department.id,
+    from: FIRST_DATE,
+    to: addDays(FIRST_DATE, dayCount - 1),
+  };
+  return method === 'GET'
+    ? admin.get(`${path}?${new URLSearchParams(range)}`)
+    : admin.post(path, range);
+};
+
+for (const [method, path, limit] of [
+  ['GET', '/shifts', 400],
+  ['POST', '/shifts/publish', 400],
+  ['POST', '/shifts/open-shortfalls', 62],
+  ['POST', '/shift-fills/preview', 56],
+  ['GET', '/rota-exports/csv', 56],
+]) {
+  test(`${method} ${path} gets 422 for more than ${limit} days`, () =>
+    assert.rejects(requestDateRange(method, path, limit + 1), {
+      status: 422,
+      details: { field: 'to', limit },
+    }));
+}
+
+test('a fill and an export of too many shifts get 413', async () => {
+  await server.db.raw(
+    `insert into shifts (facility_id, department_id, start, "end", role, status)
+     select ?, ?, ?, ?, 'nurse', 'open' from generate_series(1, 12001)`,
+    [facility.id, department.id, `${FIRST_DATE}T07:00Z`, `${FIRST_DATE}T15:00Z`]
+  );
+  await assert.rejects(requestDateRange('POST', '/shift-fills/preview', 1), {
+    status: 413,
+    details: { limit: 12_000 },
+  });
+  await assert.rejects(requestDateRange('GET', '/rota-exports/pdf', 1), {
+    status: 413,
+    details: { limit: 5000 },
+  });
+});
+
+for (const [description, limit, rows] of [
+  ['cells', 200_000, times(501, () => times(400, () => 'x'))],
+  [
+    'shifts',
+    5000,
+    [['Name', 'Role', FIRST_DATE], ...times(5001, () => ['Open', 'Nurse', '07:00-15:00'])],
+  ],
+]) {
+  test(`an import of more than ${limit} ${description} gets 413`, () =>
+    assert.rejects(admin.post('/rota-imports/preview', { departmentId: department.id, rows }), {
+      status: 413,
+      details: { limit },
+    }));
+}
 
 test('a URL over 16 KB gets 431', () =>
   assert.rejects(admin.get(`/facility?${'x'.repeat(16 * 1024)}`), { status: 431 }));
