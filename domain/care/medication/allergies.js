@@ -38,6 +38,11 @@ const getTerms = once(() => [
 
 const getTableWords = once(() => uniq(getTerms().flatMap(({ phrase }) => phrase.split(' '))));
 
+/** Parses the drug table now, which the first check would otherwise do. */
+export const prepareDrugTable = () => {
+  getTableWords();
+};
+
 const isSignificantWord = word => /\D{3}/.test(word) && !FILLER_WORDS.has(word);
 
 const listCorrections = word =>

@@ -119,7 +119,7 @@ test.describe('as care staff with location denied', () => {
     server.clock.set(parseWallTime('10-04 08:00'));
   });
 
-  test('with location denied, a clock-in stores inGeofence empty', async () => {
+  test('a clock-in stores inGeofence empty', async () => {
     await phone.tap('Clock in');
     await phone.expectText('Clock-in saved');
     await expect.poll(() => listEntries(carer)).toMatchObject([{ inGeofence: null, flags: [] }]);

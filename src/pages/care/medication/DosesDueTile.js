@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { prepareDrugTable } from '../../../../domain/care/medication/index.js';
 import { usePermission } from '../../../hooks/index.js';
 import { SCREENS } from '../../../routes.js';
 import {
@@ -12,6 +14,9 @@ import {
 import { Tile } from '../../../widgets/index.js';
 import { joinDetails } from './useMarText.js';
 
+// Long enough for Home to be painted, and shorter than the two taps that open a dose.
+const PREPARE_DELAY_MS = 500;
+
 export const DosesDueTile = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -19,6 +24,11 @@ export const DosesDueTile = () => {
   const reviewCount = useSelector(selectReviewCount);
   const canReview = usePermission('doses.review');
   const isLoaded = !useSelector(selectUnloadedMarResource);
+
+  useEffect(() => {
+    const timer = setTimeout(prepareDrugTable, PREPARE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const [firstAlert, secondAlert] = [
     isLoaded && missed.length > 0 && t('mar.missedCount', { count: missed.length }),

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -22,8 +22,8 @@ import { ReviewTable } from './ReviewTable.js';
 import { StaleRecordsBanner } from '../StaleRecordsBanner.js';
 import { joinDetails, useMarText } from './useMarText.js';
 
-/** The medication round across residents. */
-export const DueDosesPage = () => {
+// Memoized, so that opening a dose renders only its sheet.
+const DoseRound = memo(({ onDosePress }) => {
   const { t } = useTranslation();
   const { describeInstant } = useMarText();
   const { departmentFilter, isInDepartment } = useDepartmentFilter();
@@ -33,15 +33,8 @@ export const DueDosesPage = () => {
   const today = useSelector(selectToday);
   const canReview = usePermission('doses.review');
   const [tab, setTab] = useState('due');
-  const [openDose, setOpenDose] = useState(null);
 
-  if (unloadedResource) {
-    return (
-      <Page title={t('mar.dosesDue')}>
-        <ResourceLoadState resource={unloadedResource} />
-      </Page>
-    );
-  }
+  if (unloadedResource) return <ResourceLoadState resource={unloadedResource} />;
 
   const listDoses = name => round[name].filter(({ resident }) => isInDepartment(resident));
   const [nextDose] = listDoses('upcoming');
@@ -79,11 +72,11 @@ export const DueDosesPage = () => {
     : t(canReview ? 'mar.noUpcomingHintNurse' : 'mar.noUpcomingHint');
 
   return (
-    <Page title={t('mar.dosesDue')} scroll={false}>
+    <>
       <StaleRecordsBanner />
       <SegmentedControl options={tabs.filter(Boolean)} value={tab} onChange={setTab} />
       {tab === 'review' ? (
-        <ReviewTable onDosePress={setOpenDose} />
+        <ReviewTable onDosePress={onDosePress} />
       ) : (
         <>
           {departmentFilter}
@@ -91,11 +84,22 @@ export const DueDosesPage = () => {
             scroll
             columns={columns}
             rows={listDoses(tab)}
-            onRowPress={setOpenDose}
+            onRowPress={onDosePress}
             empty={<EmptyState icon="pill" title={t(`mar.empty.${tab}`)} message={emptyMessage} />}
           />
         </>
       )}
+    </>
+  );
+});
+
+/** The medication round across residents. */
+export const DueDosesPage = () => {
+  const { t } = useTranslation();
+  const [openDose, setOpenDose] = useState(null);
+  return (
+    <Page title={t('mar.dosesDue')} scroll={false}>
+      <DoseRound onDosePress={setOpenDose} />
       {openDose && <DoseSheet openedDose={openDose} onClose={() => setOpenDose(null)} />}
     </Page>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -38,8 +38,8 @@ const useMarHistory = (residentId, date) => {
   return orders.isLoading || orders.error ? orders : entries;
 };
 
-/** A resident's MAR for one day: a row for each order, with a cell for each dose. */
-export const MarTab = ({ resident }) => {
+// Memoized, so that opening a dose renders only its sheet.
+const MarGrid = memo(({ resident, onDosePress }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormats();
@@ -52,7 +52,6 @@ export const MarTab = ({ resident }) => {
   const unloadedResource = useSelector(selectUnloadedMarResource);
   // Null follows today. Any other date stays in view when midnight passes.
   const [chosenDate, setChosenDate] = useState(null);
-  const [openDose, setOpenDose] = useState(null);
   const date = chosenDate ?? today;
   const loadState = useMarHistory(resident.id, date);
 
@@ -83,7 +82,7 @@ export const MarTab = ({ resident }) => {
             order={order}
             date={date}
             doses={listOrderDoses(order)}
-            onDosePress={dose => setOpenDose({ ...dose, resident })}
+            onDosePress={dose => onDosePress({ ...dose, resident })}
             onEdit={canManage && !order.stoppedAt ? () => openOrderForm(order.id) : null}
           />
         ))}
@@ -113,6 +112,16 @@ export const MarTab = ({ resident }) => {
         )}
       </LoadState>
       {canManage && <Button icon="plus" label={t('orders.add')} onPress={() => openOrderForm()} />}
+    </>
+  );
+});
+
+/** A resident's MAR for one day: a row for each order, with a cell for each dose. */
+export const MarTab = ({ resident }) => {
+  const [openDose, setOpenDose] = useState(null);
+  return (
+    <>
+      <MarGrid resident={resident} onDosePress={setOpenDose} />
       {openDose && <DoseSheet openedDose={openDose} onClose={() => setOpenDose(null)} />}
     </>
   );
