@@ -15,13 +15,15 @@ export const EMPTY_DRAFT = { text: '', replyTo: null, urgent: false, files: [], 
  * - `accountId`: its author, as whom it is sent.
  * - `file`: the local file, if any. `mediaUrl` is set once that is uploaded.
  * - `retryReason`: the server's error on the last upload, when that is retried automatically.
- * - `wasTransmitted`: its frame has been written to a socket, so the server may have stored it.
  * - `error`: the server's refusal. The item then waits for its author to retry or discard it.
  * - `ack`: `{ id, seq }` once stored. The item stays until the room's history shows the message.
+ *
+ * `transmittedIds` marks each item whose frame was written to a socket, so that the server may have
+ * stored it. It is separate from the items, whose changes render the room's list again.
  */
 export const outboxSlice = createSlice({
   name: 'chatOutbox',
-  initialState: { items: [], drafts: {} },
+  initialState: { items: [], drafts: {}, transmittedIds: {} },
   reducers: {
     draftChanged: (state, { payload: { draftKey, ...changes } }) => {
       const draft = { ...EMPTY_DRAFT, ...state.drafts[draftKey], ...changes };
@@ -35,12 +37,16 @@ export const outboxSlice = createSlice({
       const item = state.items.find(each => each.clientId === clientId);
       if (item) Object.assign(item, changes);
     },
+    outboxItemTransmitted: (state, { payload: clientId }) => {
+      state.transmittedIds[clientId] = true;
+    },
     outboxItemRetried: (state, { payload: clientId }) => {
       const item = state.items.find(each => each.clientId === clientId);
       if (item) item.error = null;
     },
     outboxItemRemoved: (state, { payload: clientId }) => {
       state.items = state.items.filter(item => item.clientId !== clientId);
+      delete state.transmittedIds[clientId];
     },
   },
   extraReducers: builder =>
@@ -56,6 +62,7 @@ export const {
   draftChanged,
   outboxItemsAdded,
   outboxItemChanged,
+  outboxItemTransmitted,
   outboxItemRetried,
   outboxItemRemoved,
 } = outboxSlice.actions;

@@ -39,6 +39,9 @@ export const selectUndeliverableItems = createSelector(
     items.filter(item => areRoomsLoaded && item.error && !roomsById[item.roomId])
 );
 
+export const selectWasTransmitted = (state, clientId) =>
+  clientId in state.chatOutbox.transmittedIds;
+
 /** A fraction while the item's file is being uploaded, else undefined. */
 export const selectUploadProgress = (state, clientId) =>
   state.chatActivity.uploadProgress[clientId];

@@ -2,7 +2,12 @@ import pick from 'lodash/pick.js';
 import throttle from 'lodash/throttle.js';
 
 import { ApiError } from '../../../domain/index.js';
-import { outboxItemChanged, uploadEnded, uploadProgressed } from '../../reducers/index.js';
+import {
+  outboxItemChanged,
+  outboxItemTransmitted,
+  uploadEnded,
+  uploadProgressed,
+} from '../../reducers/index.js';
 import { sendMessageFrame } from './transport.js';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -51,7 +56,7 @@ export const deliverItem = async (context, queuedItem, signal) => {
   if (signal.aborted) return;
   const frame = { type: 'message.send', ...pick(item, FRAME_FIELDS), replyToId: item.replyTo?.id };
   const { accountId, clientId } = item;
-  const onSend = () => context.dispatch(outboxItemChanged({ clientId, wasTransmitted: true }));
+  const onSend = () => context.dispatch(outboxItemTransmitted(clientId));
   try {
     const ack = await sendMessageFrame(context, { accountId, frame, signal, onSend });
     context.dispatch(outboxItemChanged({ clientId, ack }));

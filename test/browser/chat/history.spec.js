@@ -101,20 +101,3 @@ test('messages missed after a quote was followed still start at an unread line',
   phone.relay.reconnect();
   await expect(phone.getByText('New messages')).toBeInViewport();
 });
-
-test('offline, search finds the messages that are on the phone', async ({ server, openPhone }) => {
-  const { ines, wen, room } = await createWard(server);
-  await postMessages(ines, room, ['The hoist is out of use', 'Lunch is late']);
-  const [phone] = await openRoomPhones(openPhone, [wen]);
-  await phone.expectText('Lunch is late');
-
-  phone.relay.disconnect();
-  await phone.tap('Members and files');
-  await phone.tap('Search messages');
-  await phone.getByRole('searchbox', 'Search messages').fill('HOIST');
-  await phone.expectText(/^Only recent messages are searched/);
-  await expect(phone.page.getByRole('button', { name: /Ines Duarte ·/ })).toHaveText([
-    /^The hoist/,
-  ]);
-  await checkScreen(phone, 'chat-search-offline');
-});

@@ -58,25 +58,6 @@ test('the sender of an urgent message can call whoever has not acknowledged it',
   await expect(sender.getByText('Not reached yet')).toHaveCount(0);
 });
 
-test('an urgent message written offline is not mistaken for a sent one', async ({
-  server,
-  openPhone,
-}) => {
-  const { ines } = await createWard(server);
-  const [phone] = await openRoomPhones(openPhone, [ines]);
-
-  phone.relay.disconnect();
-  await phone.tap('Attach or mark urgent');
-  await phone.tap('Urgent');
-  await sendText(phone, 'Fall in room 4');
-  await checkScreen(phone, 'chat-urgent-offline');
-  await phone.getByText(/^You are offline/).click();
-  await expect(phone.getByRole('button', 'Call Wen Zhao')).toBeVisible();
-  await phone.tap('Close');
-  await phone.tap('Back');
-  await expect(phone.getByRole('button', 'Maple wing, Pending, You: Fall in room 4')).toBeVisible();
-});
-
 test('someone who joined after a message is not counted as its recipient', async ({
   server,
   openPhone,

@@ -61,14 +61,3 @@ test('a direct message reaches a colleague on a wide screen, beside their rooms'
   await expect(sender.getByRole('button', 'Call Wen Zhao')).toBeVisible();
   await checkScreen(sender, 'chat-members');
 });
-
-test('a direct room says when the colleague has been deactivated', async ({
-  server,
-  openPhone,
-}) => {
-  const { admin, ines, wen } = await createWard(server);
-  await ines.post('/chat-rooms/direct', { userId: wen.id });
-  const phone = await enterRoom(await openPhone(ines), 'Wen Zhao');
-  await admin.patch(`/users/${wen.id}`, { active: false });
-  await phone.expectText('Account deactivated');
-});

@@ -1,5 +1,7 @@
+import { writeFile } from 'node:fs/promises';
+
 import { connectToRoom, listHistory } from '../../server/chat/support.js';
-import { expect } from '../support/fixtures.js';
+import { expect, test } from '../support/fixtures.js';
 
 /** A facility whose Maple wing room has the nurse Ines and the carer Wen. */
 export const createWard = async server => {
@@ -39,13 +41,20 @@ export const sendText = async (phone, text) => {
   await phone.tap('Send');
 };
 
+// Playwright passes a path to the browser as it is, but decodes a buffer slowly in the page.
+const writeOutputFile = async ({ name, buffer }) => {
+  const path = test.info().outputPath(name);
+  await writeFile(path, buffer);
+  return path;
+};
+
 /** Taps the button that opens a picker or the camera, and answers it with `files`. */
 export const pickFiles = async (phone, buttonName, files) => {
   const [chooser] = await Promise.all([
     phone.page.waitForEvent('filechooser'),
     phone.tap(buttonName),
   ]);
-  await chooser.setFiles(files);
+  await chooser.setFiles(await Promise.all(files.map(writeOutputFile)));
 };
 
 export const attachFiles = async (phone, menuItem, files) => {

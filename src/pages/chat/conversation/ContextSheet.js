@@ -1,6 +1,9 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 
+import { pausePlayback } from '../../../actions/chat/index.js';
 import { SPACING } from '../../../globalStyles/index.js';
 import { useRemoteData } from '../../../hooks/index.js';
 import { LoadState, Sheet } from '../../../widgets/index.js';
@@ -14,6 +17,7 @@ const NO_MESSAGES = [];
 /** Shows the message `seq` among its neighbours, when it is too far back to scroll to. */
 export const ContextSheet = ({ room, seq, onShowQuoted, onClose }) => {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const { data, ...loadState } = useRemoteData(
     {
       path: `/chat-rooms/${room.id}/messages`,
@@ -27,6 +31,9 @@ export const ContextSheet = ({ room, seq, onShowQuoted, onClose }) => {
     onShowQuoted,
     onActionDone: onClose,
   });
+
+  // A note that plays from here has no controls once the sheet is closed.
+  useEffect(() => () => dispatch(pausePlayback()), [dispatch]);
 
   return (
     <Sheet title={t('chat.earlierMessages')} onClose={onClose}>

@@ -1,14 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { markRoomRead } from '../../../actions/chat/index.js';
-import { CARD_STYLE, SPACING, TOUCH_TARGET } from '../../../globalStyles/index.js';
+import { SPACING } from '../../../globalStyles/index.js';
 import { selectIsRoomOnScreen } from '../../../selectors/chat/index.js';
-import { Button } from '../../../widgets/index.js';
 import { getContentType } from '../messages/MessageBubble.js';
+import { LatestButton } from './LatestButton.js';
 import { MessageRow, useMessageRows } from './MessageRow.js';
 import { UrgentNotice } from './UrgentNotice.js';
 import { useOlderMessages } from './useOlderMessages.js';
@@ -16,8 +15,6 @@ import { useOlderMessages } from './useOlderMessages.js';
 const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 const DRAW_DISTANCE = 200;
 const VIEWABILITY = { minimumViewTime: 200 };
-// A new message is briefly out of view while the list follows it.
-const MIN_ROWS_BELOW_FOR_BUTTON = 3;
 
 const getRowKey = row => row.key;
 const getRowType = row => getContentType(row.message);
@@ -36,7 +33,6 @@ const useReadMarker = (roomId, rows, lastVisibleIndex) => {
 
 /** A room's virtualized messages, starting at `anchor` (see useAnchor). */
 export const MessageList = ({ ref, room, messages, anchor, handlers }) => {
-  const { t } = useTranslation();
   const listRef = useRef(null);
   const heightRef = useRef(0);
   const rows = useMessageRows(room, messages, anchor.unreadSeq);
@@ -47,8 +43,7 @@ export const MessageList = ({ ref, room, messages, anchor, handlers }) => {
     return seq ? messages.findIndex(message => message.seq === seq) : -1;
   });
   const lastVisibleIndex = rows.findLastIndex(({ key }) => key === visibleRows.at(-1)?.key);
-  const isScrolledBack =
-    lastVisibleIndex >= 0 && rows.length - 1 - lastVisibleIndex >= MIN_ROWS_BELOW_FOR_BUTTON;
+  const hiddenRowCount = lastVisibleIndex >= 0 ? rows.length - 1 - lastVisibleIndex : 0;
   // Until the unread messages have arrived, the end of the list is only a placeholder for them.
   useReadMarker(room.id, rows, anchor.awaitedSeq ? -1 : lastVisibleIndex);
 
@@ -105,12 +100,11 @@ export const MessageList = ({ ref, room, messages, anchor, handlers }) => {
           onShowMessage={handlers.onShowQuoted}
         />
       )}
-      {isScrolledBack && (
-        <Button
-          icon="arrow-down"
-          label={room.unread > 0 ? t('chat.unreadCount', { count: room.unread }) : t('chat.latest')}
+      {hiddenRowCount > 0 && (
+        <LatestButton
+          hiddenRowCount={hiddenRowCount}
+          unreadCount={room.unread}
           onPress={scrollToEnd}
-          style={styles.latest}
         />
       )}
     </View>
@@ -120,11 +114,4 @@ export const MessageList = ({ ref, room, messages, anchor, handlers }) => {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingBottom: SPACING.sm },
-  latest: {
-    ...CARD_STYLE,
-    position: 'absolute',
-    alignSelf: 'center',
-    bottom: SPACING.md,
-    borderRadius: TOUCH_TARGET / 2,
-  },
 });

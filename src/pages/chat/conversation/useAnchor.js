@@ -26,12 +26,12 @@ const findFirstUnreadSeq = (state, roomId) => {
 
 /** Resolves to whether the history holds the message, after fetching it if it is near enough. */
 const fetchThroughMessage = async ({ dispatch, getState }, roomId, seq) => {
-  const isHeld = () => Boolean(selectMessage(getState(), roomId, seq));
+  const isInHistory = () => Boolean(selectMessage(getState(), roomId, seq));
   const isNear = selectRoom(getState(), roomId).lastSeq - seq <= MAX_SCROLL_DISTANCE;
-  if (!isHeld() && isNear && !selectIsOffline(getState())) {
+  if (!isInHistory() && isNear && !selectIsOffline(getState())) {
     await dispatch(fetchOlderMessages(roomId, seq)).catch(noop);
   }
-  return isHeld();
+  return isInHistory();
 };
 
 const createAnchor = (state, roomId, highlightedSeq) => ({
@@ -90,16 +90,16 @@ export const useAnchor = (roomId, initialSeq) => {
 
   useEffect(() => {
     if (!awaitedSeq) return;
-    fetchThroughMessage(store, roomId, awaitedSeq).then(isHeld => {
-      setAnchor(createAnchor(store.getState(), roomId, isHeld ? highlightedSeq : null));
-      if (!isHeld) setDistantSeq(highlightedSeq);
+    fetchThroughMessage(store, roomId, awaitedSeq).then(isInHistory => {
+      setAnchor(createAnchor(store.getState(), roomId, isInHistory ? highlightedSeq : null));
+      if (!isInHistory) setDistantSeq(highlightedSeq);
     });
   }, [store, roomId, awaitedSeq, highlightedSeq]);
 
   const showMessage = useCallback(
     async seq => {
-      const isHeld = await fetchThroughMessage(store, roomId, seq);
-      if (isHeld) setAnchor(createAnchor(store.getState(), roomId, seq));
+      const isInHistory = await fetchThroughMessage(store, roomId, seq);
+      if (isInHistory) setAnchor(createAnchor(store.getState(), roomId, seq));
       else setDistantSeq(seq);
     },
     [store, roomId]

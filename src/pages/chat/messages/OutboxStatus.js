@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { discardOutboxItem } from '../../../actions/chat/index.js';
 import { COLORS } from '../../../globalStyles/index.js';
 import { outboxItemRetried } from '../../../reducers/index.js';
-import { selectUploadProgress } from '../../../selectors/chat/index.js';
+import { selectUploadProgress, selectWasTransmitted } from '../../../selectors/chat/index.js';
 import { selectIsOffline } from '../../../selectors/index.js';
 import { Button, Column, IconAction, Row, Text, useDialog } from '../../../widgets/index.js';
 import { useChatFormats } from '../useChatFormats.js';
@@ -16,14 +16,14 @@ export const useDiscardItem = item => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { confirm } = useDialog();
+  const mayBeStored = useSelector(
+    state => !item.error && selectWasTransmitted(state, item.clientId)
+  );
 
   return async () => {
     const isConfirmed = await confirm({
       title: t('chat.discardMessageTitle'),
-      message:
-        item.wasTransmitted && !item.error
-          ? t('chat.discardUnconfirmedHint')
-          : t('chat.discardMessageHint'),
+      message: mayBeStored ? t('chat.discardUnconfirmedHint') : t('chat.discardMessageHint'),
       confirmLabel: t('common.discard'),
       cancelLabel: t('chat.keep'),
       isDestructive: true,

@@ -6,7 +6,7 @@ import { selectIsOffline } from '../../../selectors/index.js';
 
 /**
  * The URI of the file that the thunk `fetchFile(message)` resolves to. A failure is retried on
- * reconnect. When a sent photo's local file gives way to the server's, the old URI stays meanwhile.
+ * reconnect. When `mediaUrl` replaces a sent photo's `file`, the old URI stays until it loads.
  */
 export const useImageUri = (message, fetchFile) => {
   const dispatch = useDispatch();

@@ -6,7 +6,7 @@ import { selectAreRoomsLoaded, selectHasCatchUpFailed } from '../../../selectors
 import { selectIsOffline } from '../../../selectors/index.js';
 import { EmptyState, LoadState } from '../../../widgets/index.js';
 
-/** Stands in for rooms or messages that the catch-up has not brought yet. */
+/** The loading or error state of rooms or messages that the catch-up has not fetched yet. */
 export const CatchUpState = () => {
   const dispatch = useDispatch();
   const hasFailed = useSelector(state => selectIsOffline(state) || selectHasCatchUpFailed(state));
