@@ -15,6 +15,9 @@ import { useDoseRecorder } from './useDoseRecorder.js';
 import { useLiveDose } from './useLiveDose.js';
 import { joinDetails } from './useMarText.js';
 
+// A number that wraps away from its unit reads as part of the drug's name.
+const formatAmount = amount => amount.replace(/(\d) /g, '$1\u00a0');
+
 /** Shows one dose with its records, and records, corrects or reviews it. */
 export const DoseSheet = ({ openedDose, onClose }) => {
   const { t } = useTranslation();
@@ -45,7 +48,7 @@ export const DoseSheet = ({ openedDose, onClose }) => {
 
   return (
     <Sheet
-      title={joinDetails(order.drug, (entry ?? dose.terms).dose)}
+      title={joinDetails(order.drug, formatAmount((entry ?? dose.terms).dose))}
       subtitle={joinDetails((entry ?? dose.terms).route, resident.name)}
       onClose={onClose}
       footer={
