@@ -57,6 +57,16 @@ test('cancelling an upload in flight asks before its file is deleted', async () 
   expect(phone.device.storedFiles.size).toBe(1);
 });
 
+test('an upload that is cut off shows as pending', async () => {
+  phone.api.upload.mockImplementation(async (userId, { onProgress }) => {
+    onProgress(0.5);
+    throw new ApiError(0, 'offline', 'Connection reset');
+  });
+  await phone.sendFile();
+  await openRoom();
+  expect(screen.getByTestId('message')).toHaveTextContent(/Pending/);
+});
+
 test('an upload that the server cannot store shows why it is pending', async () => {
   phone.api.upload
     .mockRejectedValueOnce(new ApiError(507, 'storage_unavailable', 'Disk full'))

@@ -24,6 +24,13 @@ describe('buildRows', () => {
     expect(listRowField('dividerDate', messages)).toEqual(['2027-10-05', null]);
   });
 
+  test('a new message leaves the earlier rows identical', () => {
+    const messages = ['10:00', '10:01'].map(time => createMessage(time, { senderId: 'ana' }));
+    const options = { timezone: 'Europe/London' };
+    const [firstRow] = buildRows(messages.slice(0, 1), options);
+    expect(buildRows(messages, options)[0]).toBe(firstRow);
+  });
+
   test("a colleague's name starts each run of their messages", () => {
     const messages = [
       createMessage('10:00'),
