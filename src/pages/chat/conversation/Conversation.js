@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { roomBlurred, roomClosed, roomFocused } from '../../../reducers/index.js';
 import { selectMessages, selectPendingMessages } from '../../../selectors/chat/index.js';
@@ -28,7 +28,7 @@ const useRoomPresence = roomId => {
 const Timeline = ({ listRef, room, initialSeq }) => {
   const { t } = useTranslation();
   const storedMessages = useSelector(state => selectMessages(state, room.id));
-  const pendingMessages = useSelector(state => selectPendingMessages(state, room.id));
+  const pendingMessages = useSelector(state => selectPendingMessages(state, room.id), shallowEqual);
   const messages = useMemo(
     () => [...storedMessages, ...pendingMessages],
     [storedMessages, pendingMessages]
