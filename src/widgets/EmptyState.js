@@ -27,6 +27,13 @@ export const EmptyState = ({ icon = 'inbox', title, message, action }) => (
   </Column>
 );
 
+export const NoMatches = () => {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />
+  );
+};
+
 /** Shows `children` once loaded. Takes the result of useRecordQuery or useRemoteData. */
 export const LoadState = ({ isLoading, error, retry, children }) => {
   const { t } = useTranslation();

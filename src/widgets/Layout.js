@@ -1,23 +1,29 @@
+import mapValues from 'lodash/mapValues.js';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../globalStyles/index.js';
 
 /** `gap` is a key of SPACING, or "none". `grow` takes the parent's remaining space. */
 export const Column = ({ gap = 'md', grow = false, align, style, ...props }) => (
-  <View style={[{ gap: SPACING[gap], alignItems: align }, grow && styles.grow, style]} {...props} />
-);
-
-export const Row = ({ gap = 'sm', align = 'center', justify, wrap = false, style, ...props }) => (
-  <Column
-    gap={gap}
-    align={align}
-    style={[styles.row, { justifyContent: justify }, wrap && styles.wrap, style]}
+  <View
+    style={[gapStyles[gap], align && { alignItems: align }, grow && styles.grow, style]}
     {...props}
   />
 );
 
+/** A horizontal Column. Its children are centred unless `align` says otherwise. */
+export const Row = ({ gap = 'sm', justify, wrap = false, style, ...props }) => (
+  <Column
+    gap={gap}
+    style={[styles.row, justify && { justifyContent: justify }, wrap && styles.wrap, style]}
+    {...props}
+  />
+);
+
+const gapStyles = StyleSheet.create(mapValues(SPACING, gap => ({ gap })));
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   grow: { flex: 1 },
 });

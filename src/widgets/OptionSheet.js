@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { filterBySearch } from '../utilities/index.js';
 import { Button } from './Button.js';
 import { Card } from './Card.js';
-import { EmptyState } from './EmptyState.js';
+import { EmptyState, NoMatches } from './EmptyState.js';
 import { Icon } from './Icon.js';
 import { ListRow } from './ListRow.js';
+import { RowList } from './RowList.js';
 import { Sheet } from './Sheet.js';
 import { SearchField } from './TextField.js';
 
@@ -32,7 +33,6 @@ const OptionRow = ({ option, index, isSelected, isMultiple, onSelect }) => {
 };
 
 const SearchableOptions = ({ options, renderOption }) => {
-  const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const matches = filterBySearch(
     options,
@@ -44,20 +44,11 @@ const SearchableOptions = ({ options, renderOption }) => {
     <>
       <SearchField value={searchText} onChange={setSearchText} />
       <Card padded={false} style={styles.list}>
-        <FlatList
-          data={matches}
+        <RowList
+          rows={matches}
+          renderRow={renderOption}
           keyExtractor={option => String(option.value)}
-          renderItem={({ item, index }) => renderOption(item, index)}
-          ListEmptyComponent={
-            <EmptyState
-              icon="search"
-              title={t('common.noMatches')}
-              message={t('common.noMatchesHint')}
-            />
-          }
-          initialNumToRender={14}
-          windowSize={7}
-          keyboardShouldPersistTaps="handled"
+          ListEmptyComponent={NoMatches}
         />
       </Card>
     </>

@@ -1,7 +1,8 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../globalStyles/index.js';
 import { Card } from './Card.js';
+import { RowList } from './RowList.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -68,15 +69,8 @@ export const Table = ({ columns, rows, onRowPress, empty = null, scroll = false 
         ))}
       </View>
       {scroll ? (
-        <FlatList
-          data={rows}
-          // With no row to focus, a keyboard scrolls the list itself.
-          tabIndex={onRowPress ? undefined : 0}
-          renderItem={({ item, index }) => renderRow(item, index)}
-          initialNumToRender={14}
-          windowSize={7}
-          keyboardShouldPersistTaps="handled"
-        />
+        // With no row to focus, a keyboard scrolls the list itself.
+        <RowList rows={rows} renderRow={renderRow} tabIndex={onRowPress ? undefined : 0} />
       ) : (
         rows.map(renderRow)
       )}

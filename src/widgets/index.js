@@ -14,6 +14,7 @@ export * from './OptionSheet.js';
 export * from './Overlay.js';
 export * from './Page.js';
 export * from './PeriodPager.js';
+export * from './RowList.js';
 export * from './SegmentedControl.js';
 export * from './Sheet.js';
 export * from './Table.js';

@@ -6,7 +6,7 @@ export const writeBlob = (path, blob) => set(path, { blob, modifiedAt: Date.now(
 
 const findBlob = async path => (await get(path, fileStore))?.blob;
 
-export const readBlob = async path => {
+const readBlob = async path => {
   const blob = await findBlob(path);
   if (!blob) throw new Error(`No file at ${path}`);
   return blob;

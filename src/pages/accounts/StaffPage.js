@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { SCREENS } from '../../routes.js';
 import { selectDepartments, selectUsers } from '../../selectors/index.js';
 import { filterBySearch } from '../../utilities/index.js';
-import { Button, EmptyState, Page, Row, SearchField, Table, Tag } from '../../widgets/index.js';
+import { Button, NoMatches, Page, Row, SearchField, Table, Tag } from '../../widgets/index.js';
 
 const renderStatus = (user, t) => {
   if (!user.active) return <Tag label={t('staff.deactivated')} />;
@@ -76,13 +76,7 @@ export const StaffPage = ({ navigation }) => {
         columns={columns}
         rows={sortBy(matches, user => !user.active)}
         onRowPress={user => navigation.navigate(SCREENS.STAFF_FORM, { userId: user.id })}
-        empty={
-          <EmptyState
-            icon="search"
-            title={t('common.noMatches')}
-            message={t('common.noMatchesHint')}
-          />
-        }
+        empty={<NoMatches />}
       />
     </Page>
   );

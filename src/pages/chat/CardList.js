@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, EmptyState } from '../../widgets/index.js';
+import { Button, Card, NoMatches, RowList } from '../../widgets/index.js';
 
 /**
  * A card of virtualized rows, for a Page that does not scroll. The node `empty` shows when there
@@ -11,27 +11,13 @@ export const CardList = ({ items, renderRow, empty, isSearch = false, loadMore =
   const { t } = useTranslation();
   return (
     <Card padded={false} style={styles.card}>
-      <FlatList
-        data={items}
-        renderItem={({ item, index }) => renderRow(item, index)}
-        ListEmptyComponent={
-          isSearch ? (
-            <EmptyState
-              icon="search"
-              title={t('common.noMatches')}
-              message={t('common.noMatchesHint')}
-            />
-          ) : (
-            empty
-          )
-        }
+      <RowList
+        rows={items}
+        renderRow={renderRow}
+        ListEmptyComponent={isSearch ? NoMatches : empty}
         ListFooterComponent={
           loadMore && <Button variant="plain" label={t('chat.showMore')} onPress={loadMore} />
         }
-        initialNumToRender={12}
-        windowSize={7}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       />
     </Card>
   );

@@ -11,12 +11,14 @@ import { UnreadTile } from '../chat/index.js';
 import { SchedulingNotices, TodayShiftCard } from '../scheduling/index.js';
 import { LowStockTile } from '../supplies/index.js';
 import { SetupPrompts } from './SetupPrompts.js';
+import { usePreloadedTabs } from './usePreloadedTabs.js';
 
 /** Each area supplies its own part, and fits it to the person's role. */
 export const HomePage = () => {
   const { t } = useTranslation();
   const { formatDate } = useFormats();
   const today = useSelector(selectToday);
+  usePreloadedTabs();
 
   return (
     <Page title={t('common.today')} subtitle={formatDate(today, 'long')}>

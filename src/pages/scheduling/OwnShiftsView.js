@@ -10,7 +10,7 @@ import { SCREENS } from '../../routes.js';
 import { selectCurrentUser, selectFacility, selectNow } from '../../selectors/index.js';
 import { selectOwnShifts, selectShiftRequests } from '../../selectors/scheduling/index.js';
 import { Card, EmptyState, ListRow, Tag, Text } from '../../widgets/index.js';
-import { CardList } from './CardList.js';
+import { CardColumn } from './CardColumn.js';
 import { TimeOffButton } from './requests/TimeOffButton.js';
 import { useColleagueSummary } from './useColleagueSummary.js';
 import { joinDetails, useShiftFormats } from './useShiftFormats.js';
@@ -71,7 +71,7 @@ export const OwnShiftsView = () => {
   );
 
   return (
-    <CardList
+    <CardColumn
       items={weeks}
       renderCard={renderWeek}
       empty={

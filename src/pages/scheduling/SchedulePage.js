@@ -1,11 +1,10 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { getWeekStart } from '../../../domain/index.js';
-import { WIDE_LAYOUT_WIDTH } from '../../globalStyles/index.js';
-import { usePermission } from '../../hooks/index.js';
+import { useIsWideLayout, usePermission } from '../../hooks/index.js';
 import { selectFacility, selectToday } from '../../selectors/index.js';
 import { Page, ResourceLoadState, Row, SegmentedControl } from '../../widgets/index.js';
 import { DepartmentPicker, useDepartmentChoice } from './DepartmentPicker.js';
@@ -23,7 +22,7 @@ const VIEWS = ['mine', 'week', 'open', 'requests'];
 /** The route's `view` selects a tab. Managers start on the week and staff on their own shifts. */
 export const SchedulePage = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const isWide = useWindowDimensions().width >= WIDE_LAYOUT_WIDTH;
+  const isWide = useIsWideLayout();
   const canManage = usePermission('shifts.manage');
   const today = useSelector(selectToday);
   const { firstWeekday } = useSelector(selectFacility);

@@ -14,7 +14,7 @@ import {
   Tag,
   Text,
 } from '../../../widgets/index.js';
-import { CardList } from '../CardList.js';
+import { CardColumn } from '../CardColumn.js';
 import { RequestCard } from '../requests/RequestCard.js';
 import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
 
@@ -83,7 +83,7 @@ export const NoticesPage = ({ navigation }) => {
         )
       }
     >
-      <CardList
+      <CardColumn
         items={notices}
         renderCard={renderNotice}
         empty={

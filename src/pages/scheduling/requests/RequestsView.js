@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { usePermission } from '../../../hooks/index.js';
 import { selectPendingRequests, selectRequests } from '../../../selectors/scheduling/index.js';
 import { EmptyState } from '../../../widgets/index.js';
-import { CardList } from '../CardList.js';
+import { CardColumn } from '../CardColumn.js';
 import { RequestCard } from './RequestCard.js';
 import { TimeOffButton } from './TimeOffButton.js';
 
@@ -17,7 +17,7 @@ export const RequestsView = () => {
   const ended = useSelector(selectRequests).filter(request => request.decidedAt);
 
   return (
-    <CardList
+    <CardColumn
       items={[...pending, ...orderBy(ended, 'decidedAt', 'desc')]}
       renderCard={request => <RequestCard request={request} />}
       empty={

@@ -7,7 +7,7 @@ import { writeRecord } from '../../../actions/index.js';
 import { useFormats } from '../../../hooks/index.js';
 import { selectActiveUsers, selectFacility } from '../../../selectors/index.js';
 import { filterBySearch } from '../../../utilities/index.js';
-import { EmptyState, Form, Page, SearchField, Sheet, Table } from '../../../widgets/index.js';
+import { Form, NoMatches, Page, SearchField, Sheet, Table } from '../../../widgets/index.js';
 import { joinDetails } from '../useShiftFormats.js';
 
 export const StaffHoursPage = () => {
@@ -61,13 +61,7 @@ export const StaffHoursPage = () => {
         columns={columns}
         rows={filterBySearch(users, searchText, ({ name }) => name)}
         onRowPress={setEditedUser}
-        empty={
-          <EmptyState
-            icon="search"
-            title={t('common.noMatches')}
-            message={t('common.noMatchesHint')}
-          />
-        }
+        empty={<NoMatches />}
       />
       {editedUser && (
         <Sheet title={editedUser.name} onClose={closeSheet}>

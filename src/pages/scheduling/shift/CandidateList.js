@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { rankCandidates, toSlot } from '../../../../domain/scheduling/index.js';
@@ -12,9 +12,10 @@ import { filterBySearch } from '../../../utilities/index.js';
 import {
   Banner,
   Card,
-  EmptyState,
   ListRow,
   LoadState,
+  NoMatches,
+  RowList,
   SearchField,
   Text,
 } from '../../../widgets/index.js';
@@ -44,7 +45,7 @@ export const CandidateList = ({ shift, excludedUserId, volunteerIds = [], getRow
     .map(candidate => ({ ...candidate, user: usersById[candidate.userId] }))
     .filter(({ user }) => user?.active && user.id !== excludedUserId);
 
-  const renderCandidate = ({ item, index }) => (
+  const renderCandidate = (item, index) => (
     <ListRow
       index={index}
       title={item.user.name}
@@ -74,13 +75,11 @@ export const CandidateList = ({ shift, excludedUserId, volunteerIds = [], getRow
       )}
       <SearchField value={searchText} onChange={setSearchText} />
       <Card padded={false} style={styles.list}>
-        <FlatList
-          data={filterBySearch(candidates, searchText, ({ user }) => user.name)}
+        <RowList
+          rows={filterBySearch(candidates, searchText, ({ user }) => user.name)}
+          renderRow={renderCandidate}
           keyExtractor={({ userId }) => userId}
-          renderItem={renderCandidate}
-          ListEmptyComponent={<EmptyState icon="search" title={t('common.noMatches')} />}
-          windowSize={5}
-          keyboardShouldPersistTaps="handled"
+          ListEmptyComponent={NoMatches}
         />
       </Card>
     </LoadState>

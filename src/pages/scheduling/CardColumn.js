@@ -7,7 +7,7 @@ import { Card, Column } from '../../widgets/index.js';
 const SHADOW_MARGIN = SPACING.xs;
 
 /** A virtualized column of cards over a fixed `footer`, or the node `empty` without `items`. */
-export const CardList = ({ items, renderCard, empty, footer }) => (
+export const CardColumn = ({ items, renderCard, empty, footer }) => (
   <Column grow>
     <FlatList
       data={items}
