@@ -6,7 +6,6 @@ import {
   submitTimesheet,
 } from '../../server/attendance/support.js';
 import { checkScreen, expect, test } from '../support/fixtures.js';
-import { setUpSharedPhones } from '../support/sharedPhone.js';
 
 const GEOFENCE = { locationEnabled: true, lat: 53.8, lng: -1.55, geofenceMeters: 200 };
 const ONE_KILOMETRE_AWAY = {
@@ -105,18 +104,11 @@ test('a punch in a locked period is reported to its author and the manager', asy
 });
 
 test.describe('as care staff with location denied', () => {
-  let server;
   let carer;
   let phone;
-  setUpSharedPhones(async fixtures => {
-    ({ server } = fixtures);
+  test.beforeEach(async ({ server, openPhone }) => {
     ({ carer } = await createSite(server, GEOFENCE));
-    phone = await fixtures.openPhone(carer, { permissions: [] });
-  });
-
-  test.afterEach(async () => {
-    for (const table of ['punches', 'timeEntries']) await server.db(table).delete();
-    server.clock.set(parseWallTime('10-04 08:00'));
+    phone = await openPhone(carer, { permissions: [] });
   });
 
   test('a clock-in stores inGeofence empty', async () => {
@@ -134,7 +126,7 @@ test.describe('as care staff with location denied', () => {
     expect(await listEntries(carer)).toMatchObject([{ clockOut: null }]);
   });
 
-  test('one tap closes a forgotten entry and clocks in, offline too', async () => {
+  test('one tap closes a forgotten entry and clocks in, offline too', async ({ server }) => {
     await clockIn(carer, '09-30 07:00');
     await phone.expectText('You did not clock out');
     await checkScreen(phone, 'attendance-forgotten');
@@ -153,7 +145,7 @@ test.describe('as care staff with location denied', () => {
     ]);
   });
 
-  test('an offline phone clocks out an entry that another phone opened', async () => {
+  test('an offline phone clocks out an entry that another phone opened', async ({ server }) => {
     phone.relay.disconnect();
     await clockIn(carer, '10-04 07:00');
     await phone.tap("Today's entries");
@@ -166,7 +158,7 @@ test.describe('as care staff with location denied', () => {
     expect(await listEntries(carer)).toMatchObject([{ clockOut: expect.any(String) }]);
   });
 
-  test('clocking in at 08:00 and out at 16:30 shows 510 minutes', async () => {
+  test('clocking in at 08:00 and out at 16:30 shows 510 minutes', async ({ server }) => {
     await restartAt(server, phone, '10-04 08:00');
     await phone.tap('Clock in');
     await phone.expectText('Clocked in since 08:00');
