@@ -48,7 +48,7 @@ export const createMemoryServer = () => {
     return database.getRecord('users', userId);
   };
 
-  const createRecord = (user, resource, rawBody) => {
+  const addRecord = (user, resource, rawBody) => {
     const { permission, schema, prepare } = WRITES[resource];
     assertPermission(user, permission);
     const body = parseBody(schema, cloneDeep(rawBody));
@@ -80,7 +80,7 @@ export const createMemoryServer = () => {
         const records = database.listRecords(resource);
         return { items: records.filter(({ id }) => query.ids?.includes(id) ?? true) };
       }
-      if (method === 'POST' && WRITES[resource]) return createRecord(user, resource, body);
+      if (method === 'POST' && WRITES[resource]) return addRecord(user, resource, body);
       throw new ApiError(404, 'not_found', `No route ${method} ${path}`);
     },
 

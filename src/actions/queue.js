@@ -2,7 +2,7 @@ import { queueItemAdded, queueItemRemoved, queueItemSaved, queueSlice } from '..
 import {
   readClock,
   selectAccountId,
-  selectCurrentUser,
+  selectSignedInUser,
   selectQueueItems,
   selectServerUrl,
 } from '../selectors/index.js';
@@ -21,7 +21,7 @@ export const enqueueWork =
     const { id } = item.body;
     const isDuplicate = selectQueueItems(state).some(queued => queued.id === id);
     if (!isDuplicate) {
-      const author = selectCurrentUser(state);
+      const author = selectSignedInUser(state);
       dispatch(
         queueItemAdded({
           ...item,

@@ -64,8 +64,7 @@ export const storeResponse =
 export const writeRecord = (resource, request) => async dispatch =>
   dispatch(storeResponse(resource, await dispatch(sendRequest({ method: 'POST', ...request }))));
 
-export const createRecord = (resource, body) =>
-  writeRecord(resource, { path: `/${resource}`, body });
+export const addRecord = (resource, body) => writeRecord(resource, { path: `/${resource}`, body });
 
 export const updateRecord = (resource, id, body) =>
   writeRecord(resource, { method: 'PATCH', path: `/${resource}/${id}`, body });
@@ -73,7 +72,7 @@ export const updateRecord = (resource, id, body) =>
 export const runRecordAction = (resource, id, action, body = {}) =>
   writeRecord(resource, { path: `/${resource}/${id}/${action}`, body });
 
-export const deleteRecord = (resource, id) => async dispatch => {
+export const removeRecord = (resource, id) => async dispatch => {
   await dispatch(sendRequest({ method: 'DELETE', path: `/${resource}/${id}` }));
   dispatch(recordsWritten({ resource, removedIds: [id] }));
 };

@@ -4,10 +4,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { hasPermission } from '../../domain/index.js';
 import { getFormats } from '../localization/index.js';
 import { toastShown } from '../reducers/index.js';
-import { selectCurrentUser, selectTimezone } from '../selectors/index.js';
+import { selectSignedInUser, selectTimezone } from '../selectors/index.js';
 
 export const usePermission = permission =>
-  useSelector(state => hasPermission(selectCurrentUser(state), permission));
+  useSelector(state => hasPermission(selectSignedInUser(state), permission));
 
 export const useFormats = () => {
   const { i18n } = useTranslation();

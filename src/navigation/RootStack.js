@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { hasPermission } from '../../domain/index.js';
 import { FacilitySetupPage, FirstSyncPage, signedOutPages } from '../pages/accounts/index.js';
 import { SCREENS } from '../routes.js';
-import { selectAccountId, selectCurrentUser, selectFacility } from '../selectors/index.js';
+import { selectAccountId, selectSignedInUser, selectFacility } from '../selectors/index.js';
 import { STACK_PAGES } from './pageTable.js';
 import { Tabs } from './Tabs.js';
 
@@ -20,7 +20,7 @@ const PAGES_BY_STAGE = {
 };
 
 export const selectStage = state => {
-  const [user, facility] = [selectCurrentUser(state), selectFacility(state)];
+  const [user, facility] = [selectSignedInUser(state), selectFacility(state)];
   if (!selectAccountId(state)) return 'signedOut';
   if (!user || !facility) return 'firstSync';
   return facility.name === null && hasPermission(user, 'facility.manage') ? 'setup' : 'signedIn';

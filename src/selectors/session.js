@@ -6,7 +6,7 @@ export const selectAccountId = state => state.session.accountId;
 
 export const selectServerUrl = state => state.session.serverUrl;
 
-export const selectCurrentUser = state => selectRecord(state, 'users', state.session.userId);
+export const selectSignedInUser = state => selectRecord(state, 'users', state.session.userId);
 
 export const selectFacility = state => selectRecords(state, 'facilities')[0];
 

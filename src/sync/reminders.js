@@ -16,7 +16,7 @@ import {
   signedOut,
 } from '../reducers/index.js';
 import { SCREENS } from '../routes.js';
-import { selectCurrentUser, selectNow, selectTimezone, selectToday } from '../selectors/index.js';
+import { selectSignedInUser, selectNow, selectTimezone, selectToday } from '../selectors/index.js';
 import { selectUnloadedMarResource, selectUnrecordedDoses } from '../selectors/medication/index.js';
 import { selectOwnShifts } from '../selectors/scheduling/index.js';
 import { coalesceCalls, createMutex } from '../utilities/index.js';
@@ -80,7 +80,7 @@ export const startReminders = ({ getState, listen, device: { notifications, perm
 
   const updateReminders = coalesceCalls(() =>
     runExclusive(async () => {
-      const user = selectCurrentUser(getState());
+      const user = selectSignedInUser(getState());
       const reminders = user ? listReminders(getState(), user) : [];
       if (isEqual(reminders, scheduledReminders)) return;
       await notifications.replaceScheduled(reminders);

@@ -2,7 +2,7 @@ import { MAX_IDS_PER_QUERY } from '../../domain/index.js';
 import { fetchAllPages } from '../actions/index.js';
 import { RESOURCES } from '../api/index.js';
 import { fetchStarted, fetchSucceeded, queriesSettled } from '../reducers/index.js';
-import { selectCurrentUser, selectFacility, selectToday } from '../selectors/index.js';
+import { selectSignedInUser, selectFacility, selectToday } from '../selectors/index.js';
 import { coalesceCalls, createMutex } from '../utilities/index.js';
 
 const WHOLE_LIST = [{}];
@@ -23,7 +23,7 @@ const createResourceFetcher = ({ name: resource, getWorkingSet }, { dispatch, ge
   const listWorkingSet = () => {
     if (!getWorkingSet) return WHOLE_LIST;
     const state = getState();
-    const [user, facility] = [selectCurrentUser(state), selectFacility(state)];
+    const [user, facility] = [selectSignedInUser(state), selectFacility(state)];
     return getWorkingSet({ user, facility, today: selectToday(state) });
   };
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { departmentSchema } from '../../../domain/accounts/index.js';
-import { createRecord, updateRecord } from '../../actions/index.js';
+import { addRecord, updateRecord } from '../../actions/index.js';
 import { selectActiveUsers, selectDepartments } from '../../selectors/index.js';
 import {
   Button,
@@ -27,7 +27,7 @@ const DepartmentSheet = ({ department, onClose }) => {
         schema={departmentSchema}
         initialValues={department}
         onSubmit={body =>
-          dispatch(id ? updateRecord('departments', id, body) : createRecord('departments', body))
+          dispatch(id ? updateRecord('departments', id, body) : addRecord('departments', body))
         }
         onSuccess={onClose}
       />

@@ -10,7 +10,7 @@ import {
   resolveEntryTimes,
 } from '../../../domain/attendance/index.js';
 import { getWallTimes, parseShiftTimes } from '../../../domain/scheduling/index.js';
-import { createRecord, updateRecord } from '../../actions/index.js';
+import { addRecord, updateRecord } from '../../actions/index.js';
 import { useFormats } from '../../hooks/index.js';
 import { selectTimezone, selectToday, selectUsers } from '../../selectors/index.js';
 import { generateId } from '../../utilities/index.js';
@@ -66,7 +66,7 @@ export const TimeEntryForm = ({ entry: currentEntry, initialValues, onSuccess })
     return dispatch(
       entry
         ? updateRecord('time-entries', entry.id, { ...body, version: entry.version })
-        : createRecord('time-entries', { ...body, id: newId, userId: values.userId })
+        : addRecord('time-entries', { ...body, id: newId, userId: values.userId })
     );
   };
 

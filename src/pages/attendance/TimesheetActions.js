@@ -13,7 +13,7 @@ import { runRecordAction } from '../../actions/index.js';
 import { useFormats, usePermission, useRecord } from '../../hooks/index.js';
 import { SCREENS } from '../../routes.js';
 import { selectTimesheetsToApprove } from '../../selectors/attendance/index.js';
-import { selectCurrentUser, selectNow } from '../../selectors/index.js';
+import { selectSignedInUser, selectNow } from '../../selectors/index.js';
 import { Button, Form, Row, Sheet, useDialog } from '../../widgets/index.js';
 
 /** What the signed-in person may do with `timesheet`. */
@@ -27,7 +27,7 @@ export const TimesheetActions = ({ timesheet, entries }) => {
   const canApprove = useSelector(selectTimesheetsToApprove).includes(timesheet);
   const now = useSelector(selectNow);
   const { id, userId, end, periodEnd } = timesheet;
-  const isOwn = useSelector(selectCurrentUser)?.id === userId;
+  const isOwn = useSelector(selectSignedInUser)?.id === userId;
   const isOwnerDeactivated = useRecord('users', userId)?.active === false;
   const [isReturnSheetOpen, setIsReturnSheetOpen] = useState(false);
 

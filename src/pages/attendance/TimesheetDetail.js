@@ -6,7 +6,7 @@ import { getLocalDate } from '../../../domain/index.js';
 import { useFormats, useRecord, useRecordQuery } from '../../hooks/index.js';
 import { selectTimeEntries } from '../../selectors/attendance/index.js';
 import {
-  selectCurrentUser,
+  selectSignedInUser,
   selectFacility,
   selectIsLoaded,
   selectToday,
@@ -27,7 +27,7 @@ import { TimesheetStatusTag } from './TimesheetTable.js';
 
 const useTimesheetEntries = timesheet => {
   const facility = useSelector(selectFacility);
-  const user = useSelector(selectCurrentUser);
+  const user = useSelector(selectSignedInUser);
   const today = useSelector(selectToday);
   const { userId, start, end } = timesheet;
   const [from, to] = [start, end].map(instant => getLocalDate(instant, facility.timezone));

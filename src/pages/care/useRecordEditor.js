@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { createRecord, updateRecord } from '../../actions/index.js';
+import { addRecord, updateRecord } from '../../actions/index.js';
 import { useToast } from '../../hooks/index.js';
 import { generateId } from '../../utilities/index.js';
 
@@ -24,7 +24,7 @@ export const useRecordEditor = (resource, record) => {
     original,
     identity: original ? { version: original.version } : { id: newId },
     saveRecord: body =>
-      dispatch(original ? updateRecord(resource, original.id, body) : createRecord(resource, body)),
+      dispatch(original ? updateRecord(resource, original.id, body) : addRecord(resource, body)),
     closeEditor: () => {
       showToast(t('common.saved'));
       navigation.goBack();

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { hasPermission } from '../../../domain/index.js';
 import { SCREENS } from '../../routes.js';
-import { selectCurrentUser, selectFacility } from '../../selectors/index.js';
+import { selectSignedInUser, selectFacility } from '../../selectors/index.js';
 import { Avatar, Card, ListRow, Page } from '../../widgets/index.js';
 import { SignOutButton } from '../accounts/index.js';
 
@@ -26,7 +26,7 @@ const SECTIONS = {
 
 export const MorePage = ({ navigation }) => {
   const { t } = useTranslation();
-  const user = useSelector(selectCurrentUser);
+  const user = useSelector(selectSignedInUser);
   const facility = useSelector(selectFacility);
 
   const sections = Object.entries(SECTIONS)

@@ -4,7 +4,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 import { hasPermission } from '../../../domain/index.js';
 import { SCREENS } from '../../routes.js';
-import { selectCurrentUser, selectIsLoaded, selectRecords } from '../../selectors/index.js';
+import { selectSignedInUser, selectIsLoaded, selectRecords } from '../../selectors/index.js';
 import { Card, ListRow } from '../../widgets/index.js';
 
 const PROMPTS = [
@@ -39,7 +39,7 @@ const PROMPTS = [
 const selectPrompts = state =>
   PROMPTS.filter(
     ({ resource, permission, initialCount = 0 }) =>
-      hasPermission(selectCurrentUser(state), permission) &&
+      hasPermission(selectSignedInUser(state), permission) &&
       selectIsLoaded(state, resource) &&
       selectRecords(state, resource).length <= initialCount
   );

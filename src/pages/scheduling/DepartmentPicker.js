@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { usePermission } from '../../hooks/index.js';
-import { selectCurrentUser, selectDepartments } from '../../selectors/index.js';
+import { selectSignedInUser, selectDepartments } from '../../selectors/index.js';
 import { Icon, OptionSheet, Row, Text, Touchable } from '../../widgets/index.js';
 
 /** The props of DepartmentPicker. Without `initialId`, it starts at one of the user's own. */
 export const useDepartmentChoice = (initialId = null) => {
-  const { departmentIds } = useSelector(selectCurrentUser);
+  const { departmentIds } = useSelector(selectSignedInUser);
   const allDepartments = useSelector(selectDepartments);
   const [selectedId, onSelect] = useState(initialId);
   const ownDepartments = allDepartments.filter(({ id }) => departmentIds.includes(id));

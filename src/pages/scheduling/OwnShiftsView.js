@@ -7,7 +7,7 @@ import { useSelector } from 'react-redux';
 import { getLocalDate, getWeekStart } from '../../../domain/index.js';
 import { getShiftMinutes, getWeeklyLimitMinutes } from '../../../domain/scheduling/index.js';
 import { SCREENS } from '../../routes.js';
-import { selectCurrentUser, selectFacility, selectNow } from '../../selectors/index.js';
+import { selectSignedInUser, selectFacility, selectNow } from '../../selectors/index.js';
 import { selectOwnShifts, selectShiftRequests } from '../../selectors/scheduling/index.js';
 import { Card, EmptyState, ListRow, Tag, Text } from '../../widgets/index.js';
 import { CardColumn } from './CardColumn.js';
@@ -44,7 +44,7 @@ export const OwnShiftsView = () => {
   const { t } = useTranslation();
   const { formatWeek, formatWorkload } = useShiftFormats();
   const facility = useSelector(selectFacility);
-  const limitMinutes = getWeeklyLimitMinutes(useSelector(selectCurrentUser), facility);
+  const limitMinutes = getWeeklyLimitMinutes(useSelector(selectSignedInUser), facility);
   const now = useSelector(selectNow);
 
   const shiftsByWeek = groupBy(useSelector(selectOwnShifts), shift =>

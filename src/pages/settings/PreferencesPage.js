@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { usePermission } from '../../hooks/index.js';
 import { SCREENS } from '../../routes.js';
-import { selectCurrentUser, selectFacility } from '../../selectors/index.js';
+import { selectSignedInUser, selectFacility } from '../../selectors/index.js';
 import { Card, ListRow, Page, Text } from '../../widgets/index.js';
 import { SignOutButton } from '../accounts/index.js';
 import { DevicePermissionRow } from './DevicePermissionRow.js';
@@ -12,7 +12,7 @@ import { NotificationSwitch } from './NotificationSwitch.js';
 
 export const PreferencesPage = ({ navigation }) => {
   const { t } = useTranslation();
-  const user = useSelector(selectCurrentUser);
+  const user = useSelector(selectSignedInUser);
   const { locationEnabled } = useSelector(selectFacility);
   const canRecordDoses = usePermission('doses.record');
 

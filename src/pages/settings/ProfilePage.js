@@ -3,13 +3,13 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { profileSchema } from '../../../domain/accounts/index.js';
 import { updateProfile } from '../../actions/index.js';
-import { selectCurrentUser } from '../../selectors/index.js';
+import { selectSignedInUser } from '../../selectors/index.js';
 import { Form, Page } from '../../widgets/index.js';
 
 export const ProfilePage = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const user = useSelector(selectCurrentUser);
+  const user = useSelector(selectSignedInUser);
   const fields = [
     { name: 'name', label: t('accounts.yourName'), inputProps: { autoCapitalize: 'words' } },
     {

@@ -10,7 +10,7 @@ import {
   resolvePunch,
 } from '../../../domain/attendance/index.js';
 import {
-  selectCurrentUser,
+  selectSignedInUser,
   selectNow,
   selectQueuedWork,
   selectRecords,
@@ -36,7 +36,7 @@ export const selectTimeEntries = createSelector(
 );
 
 export const selectOwnEntries = createSelector(
-  [selectTimeEntries, selectCurrentUser],
+  [selectTimeEntries, selectSignedInUser],
   (entries, user) => entries.filter(entry => entry.userId === user?.id)
 );
 
@@ -70,12 +70,12 @@ export const selectTimesheets = createSelector(
 );
 
 export const selectOwnTimesheets = createSelector(
-  [selectTimesheets, selectCurrentUser],
+  [selectTimesheets, selectSignedInUser],
   (timesheets, user) => timesheets.filter(timesheet => timesheet.userId === user?.id)
 );
 
 export const selectTimesheetsToApprove = createSelector(
-  [selectTimesheets, selectCurrentUser, selectUsers],
+  [selectTimesheets, selectSignedInUser, selectUsers],
   (timesheets, user, users) =>
     timesheets.filter(
       timesheet => timesheet.status === 'submitted' && canApproveTimesheet(user, timesheet, users)

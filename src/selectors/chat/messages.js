@@ -76,7 +76,7 @@ const selectRecipientsByState = createSelector(
  * The recipients of an own or urgent message as `{ reachedIds, unreachedIds }`, else null. An
  * urgent message has reached those who acknowledged it, and any other those who read it.
  */
-export const selectReceipts = (state, message) => {
+export const selectMessageReceipts = (state, message) => {
   const { seq, retractedAt, urgent, senderId } = message;
   const hasReceipts = urgent || (seq && !retractedAt && senderId === selectUserId(state));
   return hasReceipts ? selectRecipientsByState(state, message) : null;

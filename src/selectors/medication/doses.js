@@ -11,7 +11,7 @@ import {
 import { addDays, addMinutes, hasPermission, listDates } from '../../../domain/index.js';
 import { selectResidentsById } from '../care/index.js';
 import { selectIsLoaded } from '../records.js';
-import { selectCurrentUser, selectNow, selectTimezone, selectToday } from '../session.js';
+import { selectSignedInUser, selectNow, selectTimezone, selectToday } from '../session.js';
 import { selectRecordedDoseIds } from './entries.js';
 import { selectOrders } from './orders.js';
 
@@ -35,7 +35,7 @@ const selectNearbyDates = createSelector([selectToday], today =>
 
 // Care staff get only the orders that name them.
 const selectOwnDoses = createSelector(
-  [selectOrders, selectResidentsById, selectCurrentUser, selectNearbyDates, selectTimezone],
+  [selectOrders, selectResidentsById, selectSignedInUser, selectNearbyDates, selectTimezone],
   (orders, residentsById, user, dates, timezone) => {
     const isReader = !hasPermission(user, 'doses.record');
     const getResident = order => residentsById[order.residentId];

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 
 import { hasPermission } from '../../../domain/index.js';
 import { selectRecords } from '../records.js';
-import { selectCurrentUser } from '../session.js';
+import { selectSignedInUser } from '../session.js';
 
 export const selectRequests = state => selectRecords(state, 'shift-requests');
 
@@ -22,7 +22,7 @@ export const selectSickShiftIds = createSelector([selectPendingRequests], reques
 
 /** For a manager, the shifts of other people who have reported sick. */
 export const selectShiftIdsToCover = createSelector(
-  [selectPendingRequests, selectCurrentUser],
+  [selectPendingRequests, selectSignedInUser],
   (requests, user) =>
     hasPermission(user, 'shifts.manage')
       ? requests

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 
 import { isOverlapping } from '../../../domain/scheduling/index.js';
 import { selectRecords } from '../records.js';
-import { selectCurrentUser, selectNow } from '../session.js';
+import { selectSignedInUser, selectNow } from '../session.js';
 import { selectSickShiftIds } from './requests.js';
 
 const isPublishedAssignment = shift => shift.status === 'assigned' && !shift.draft;
@@ -16,7 +16,7 @@ export const selectActiveShifts = createSelector(
 
 /** The signed-in person's published shifts, by start. */
 export const selectOwnShifts = createSelector(
-  [selectActiveShifts, state => selectCurrentUser(state)?.id],
+  [selectActiveShifts, state => selectSignedInUser(state)?.id],
   (shifts, userId) =>
     sortBy(
       shifts.filter(shift => shift.assigneeId === userId && isPublishedAssignment(shift)),

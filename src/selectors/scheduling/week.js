@@ -17,7 +17,7 @@ import {
   ROTA_ROLE_ORDER,
 } from '../../../domain/scheduling/index.js';
 import { selectUsers } from '../accounts.js';
-import { selectCurrentUser, selectFacility, selectNow, selectTimezone } from '../session.js';
+import { selectSignedInUser, selectFacility, selectNow, selectTimezone } from '../session.js';
 import { selectSickShiftIds, selectTimeOff } from './requests.js';
 import { selectActiveShifts, selectMinimums, selectShiftTypes } from './shifts.js';
 
@@ -91,7 +91,7 @@ export const selectWeekRows = createSelector(
     selectDepartmentId,
     selectWeekDates,
     selectFacility,
-    state => selectCurrentUser(state)?.id,
+    state => selectSignedInUser(state)?.id,
   ],
   (entries, users, timeOff, departmentId, dates, facility, currentUserId) => {
     const entriesByUser = groupBy(entries, entry => entry.shift.assigneeId);

@@ -5,7 +5,7 @@ import {
   selectIsRoomOnScreen,
   selectRoomsById,
 } from '../../selectors/chat/index.js';
-import { selectCurrentUser, selectUsersById } from '../../selectors/index.js';
+import { selectSignedInUser, selectUsersById } from '../../selectors/index.js';
 import { selectOnShiftUserIds } from '../../selectors/scheduling/index.js';
 
 const EMPTY_ROOM = { lastSeq: 0, unread: 0, unacknowledged: 0 };
@@ -14,7 +14,7 @@ const COUNT_FIELDS_BY_CHANNEL = { messages: 'unread', urgent: 'unacknowledged' }
 const getNotificationId = (channel, roomId) => `chat-${channel}-${roomId}`;
 
 const selectIsMuted = state => {
-  const user = selectCurrentUser(state);
+  const user = selectSignedInUser(state);
   if (!user?.notifyMessages) return true;
   return user.quietOffShift && !selectOnShiftUserIds(state).includes(user.id);
 };

@@ -13,7 +13,7 @@ import { clockOffsetMeasured, historySlice, pageReceived } from '../../../src/re
 import {
   selectDraft,
   selectMessage,
-  selectReceipts,
+  selectMessageReceipts,
   selectRooms,
   selectUnreadCount,
 } from '../../../src/selectors/chat/index.js';
@@ -170,7 +170,7 @@ describe('unread counts', () => {
     phone.dispatch(markRoomRead(chat.room.id, 2));
     await waitUntil(() => chat.room.readSeqs[chat.ben.id]);
     const readerIds = chat.room.messages.map(
-      message => senderPhone.select(selectReceipts, message).reachedIds
+      message => senderPhone.select(selectMessageReceipts, message).reachedIds
     );
     expect(readerIds).toEqual([[chat.ben.id], [chat.ben.id], []]);
   });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { signIn, signOut } from '../../../src/actions/index.js';
-import { selectCurrentUser, selectQueueItems } from '../../../src/selectors/index.js';
+import { selectSignedInUser, selectQueueItems } from '../../../src/selectors/index.js';
 import { startApp } from '../support/app.js';
 import { createFaultyServer, OFFLINE_ERROR } from '../support/queue.js';
 
@@ -32,7 +32,7 @@ const runScenario = async stepNames => {
     record: async () => {
       const delta = recorded.length + 1;
       await app.dispatch(server.enqueueTxn(delta));
-      recorded.push({ delta, userId: selectCurrentUser(app.getState()).id });
+      recorded.push({ delta, userId: selectSignedInUser(app.getState()).id });
     },
     dropRequest: () => server.faults.push({ error: OFFLINE_ERROR }),
     loseResponse: () => server.faults.push({ error: OFFLINE_ERROR, isStored: true }),

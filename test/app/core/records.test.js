@@ -1,4 +1,4 @@
-import { createRecord, signOut } from '../../../src/actions/index.js';
+import { addRecord, signOut } from '../../../src/actions/index.js';
 import {
   createTableReducer,
   fetchStarted,
@@ -52,7 +52,7 @@ test("another phone's change arrives without a pull", async () => {
 
 test('a response that arrives after sign-out is not stored', async () => {
   const { app } = await startAsAdmin();
-  const request = app.dispatch(createRecord('departments', { name: 'Cedar wing' }));
+  const request = app.dispatch(addRecord('departments', { name: 'Cedar wing' }));
   app.dispatch(signOut());
   await expect(request).rejects.toMatchObject({ status: 401 });
   expect(listNames(app)).toEqual([]);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectCurrentUser } from '../../../selectors/index.js';
+import { selectSignedInUser } from '../../../selectors/index.js';
 import { selectLastGivenEntries } from '../../../selectors/medication/index.js';
 import { Card, Column, Row, Tag, Text } from '../../../widgets/index.js';
 import { joinDetails, useMarText } from './useMarText.js';
@@ -23,7 +23,7 @@ const Fact = ({ label, value, tag }) => (
 export const DoseFacts = ({ dose, isSigning }) => {
   const { t } = useTranslation();
   const { describeInstant, describeSchedule, getDoseTag, getUserName } = useMarText();
-  const user = useSelector(selectCurrentUser);
+  const user = useSelector(selectSignedInUser);
   const { order, terms, scheduledAt } = dose;
   const { lastGiven, otherOrderEntry } = useSelector(state => selectLastGivenEntries(state, order));
   const describeEntry = ({ recordedAt, userId }) =>

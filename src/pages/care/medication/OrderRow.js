@@ -12,7 +12,7 @@ import {
 import { resolveWallTime } from '../../../../domain/index.js';
 import { COLORS, SPACING } from '../../../globalStyles/index.js';
 import {
-  selectCurrentUser,
+  selectSignedInUser,
   selectNow,
   selectTimezone,
   selectToday,
@@ -25,7 +25,7 @@ import { joinDetails, useMarText } from './useMarText.js';
 export const OrderRow = ({ order, date, doses, onDosePress, onEdit }) => {
   const { t } = useTranslation();
   const { describeInstant, describeSchedule } = useMarText();
-  const user = useSelector(selectCurrentUser);
+  const user = useSelector(selectSignedInUser);
   const now = useSelector(selectNow);
   const timezone = useSelector(selectTimezone);
   const isToday = date === useSelector(selectToday);

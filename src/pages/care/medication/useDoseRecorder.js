@@ -11,7 +11,7 @@ import {
 } from '../../../../domain/care/medication/index.js';
 import { enqueueWork } from '../../../actions/index.js';
 import { useDevice, usePermission, useToast } from '../../../hooks/index.js';
-import { readClock, selectCurrentUser, selectTimezone } from '../../../selectors/index.js';
+import { readClock, selectSignedInUser, selectTimezone } from '../../../selectors/index.js';
 import { generateId } from '../../../utilities/index.js';
 import { useDialog } from '../../../widgets/index.js';
 import { useMarText } from './useMarText.js';
@@ -27,7 +27,7 @@ export const useDoseRecorder = ({ order, resident, date, time, entries, orderEnt
   const { confirm } = useDialog();
   const { describeMatches } = useMarText();
   const showToast = useToast();
-  const user = useSelector(selectCurrentUser);
+  const user = useSelector(selectSignedInUser);
   const timezone = useSelector(selectTimezone);
   const isNurse = usePermission('doses.review');
   const [id] = useState(generateId);

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { OUTCOMES, outcomeSchema } from '../../../../domain/care/index.js';
 import { logIntervention } from '../../../actions/care/index.js';
 import { useToast } from '../../../hooks/index.js';
-import { selectCurrentUser } from '../../../selectors/index.js';
+import { selectSignedInUser } from '../../../selectors/index.js';
 import { generateId } from '../../../utilities/index.js';
 import { Card, Form, Sheet, Text } from '../../../widgets/index.js';
 import { ResidentSummary } from '../ResidentSummary.js';
@@ -15,7 +15,7 @@ export const InterventionSheet = ({ resident, intervention, onClose }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showToast = useToast();
-  const user = useSelector(selectCurrentUser);
+  const user = useSelector(selectSignedInUser);
   const [logId] = useState(generateId);
   const [outcome, setOutcome] = useState('done');
   const { text, latestLog } = intervention;

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { SPACING } from '../../../globalStyles/index.js';
 import { useFormats } from '../../../hooks/index.js';
-import { selectIsUnplayed, selectReceipts } from '../../../selectors/chat/index.js';
+import { selectIsUnplayed, selectMessageReceipts } from '../../../selectors/chat/index.js';
 import { Text } from '../../../widgets/index.js';
 import { VoiceTime } from './VoicePlayer.js';
 
@@ -22,7 +22,7 @@ const describeDelivery = (message, receipts, t) => {
 export const MessageFooter = ({ message, onPress }) => {
   const { t } = useTranslation();
   const { formatTime } = useFormats();
-  const receipts = useSelector(state => selectReceipts(state, message));
+  const receipts = useSelector(state => selectMessageReceipts(state, message));
   const delivery = describeDelivery(message, receipts, t);
   const isUnplayed = useSelector(state => selectIsUnplayed(state, message));
   const time = formatTime(message.sentAt);

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { changeDraft, retractMessage, toQuote } from '../../../actions/chat/index.js';
 import {
   needsAcknowledgement,
-  selectReceipts,
+  selectMessageReceipts,
   selectRoom,
   selectUserId,
 } from '../../../selectors/chat/index.js';
@@ -83,7 +83,7 @@ export const MessageSheet = ({ message, onClose, onDone }) => {
   const { formatSender, formatDateTime, formatQuote } = useChatFormats();
   const confirmDiscard = useDiscardItem(message);
   const ownId = useSelector(selectUserId);
-  const receipts = useSelector(state => selectReceipts(state, message));
+  const receipts = useSelector(state => selectMessageReceipts(state, message));
 
   return (
     <Sheet

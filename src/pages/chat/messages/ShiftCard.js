@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { createRecord } from '../../../actions/index.js';
+import { addRecord } from '../../../actions/index.js';
 import { SPACING } from '../../../globalStyles/index.js';
 import { useRecord, useRecordQuery } from '../../../hooks/index.js';
 import { SCREENS } from '../../../routes.js';
@@ -54,7 +54,7 @@ export const ShiftCard = ({ message }) => {
   const statusTag = useStatusTag(message, shift, isOver);
 
   const requestPickup = () =>
-    dispatch(createRecord('shift-requests', { type: 'pickup', shiftId: message.shiftId }));
+    dispatch(addRecord('shift-requests', { type: 'pickup', shiftId: message.shiftId }));
   return (
     <Column gap="sm" style={styles.card}>
       <Column gap="none">

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { canApproveRequest } from '../../../../domain/scheduling/index.js';
 import { usePermission } from '../../../hooks/index.js';
 import { SCREENS } from '../../../routes.js';
-import { selectCurrentUser, selectUsers } from '../../../selectors/index.js';
+import { selectSignedInUser, selectUsers } from '../../../selectors/index.js';
 import {
   selectOfferedShifts,
   selectPendingRequests,
@@ -20,7 +20,7 @@ const RequestNotices = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canDecide = usePermission('requests.decide');
-  const user = useSelector(selectCurrentUser);
+  const user = useSelector(selectSignedInUser);
   const users = useSelector(selectUsers);
 
   const [urgent, others] = partition(

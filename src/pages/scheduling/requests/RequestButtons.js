@@ -8,7 +8,7 @@ import { canApproveRequest, isCancellableTimeOff } from '../../../../domain/sche
 import { runRecordAction } from '../../../actions/index.js';
 import { useToast } from '../../../hooks/index.js';
 import { SCREENS } from '../../../routes.js';
-import { selectCurrentUser, selectToday, selectUsers } from '../../../selectors/index.js';
+import { selectSignedInUser, selectToday, selectUsers } from '../../../selectors/index.js';
 import { Button, Row, Text, useDialog } from '../../../widgets/index.js';
 import { NoteField } from './NoteField.js';
 
@@ -34,7 +34,7 @@ const ActionButton = ({ request, action, note, isFilled = false }) => {
 
 /** What the requester or the asked colleague can do with a pending request. */
 export const PartyButtons = ({ request, isOnlyCard }) => {
-  const userId = useSelector(selectCurrentUser).id;
+  const userId = useSelector(selectSignedInUser).id;
   const colleagueActions = request.acceptedAt ? ['retract-acceptance'] : ['decline', 'accept'];
   const actions = { [request.requesterId]: ['withdraw'], [request.targetUserId]: colleagueActions }[
     userId
@@ -59,7 +59,7 @@ export const DecisionButtons = ({ request, isOnlyCard }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canApprove = canApproveRequest(
-    useSelector(selectCurrentUser),
+    useSelector(selectSignedInUser),
     request,
     useSelector(selectUsers)
   );

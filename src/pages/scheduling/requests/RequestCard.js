@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { usePermission } from '../../../hooks/index.js';
-import { selectCurrentUser } from '../../../selectors/index.js';
+import { selectSignedInUser } from '../../../selectors/index.js';
 import { Card, Column, Icon, Row, Tag, Text } from '../../../widgets/index.js';
 import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
 import { CancelTimeOffButton, DecisionButtons, PartyButtons } from './RequestButtons.js';
@@ -12,7 +12,7 @@ import { useRequestTexts } from './useRequestTexts.js';
 const Consent = ({ request: { acceptedAt, targetUserId } }) => {
   const { t } = useTranslation();
   const name = useShiftFormats().getUserName(targetUserId);
-  const isAsked = useSelector(selectCurrentUser).id === targetUserId;
+  const isAsked = useSelector(selectSignedInUser).id === targetUserId;
   if (isAsked && !acceptedAt) return null;
 
   const color = acceptedAt ? 'good' : 'caution';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { createRecord } from '../../../actions/index.js';
+import { addRecord } from '../../../actions/index.js';
 import { useToast } from '../../../hooks/index.js';
 import { generateId } from '../../../utilities/index.js';
 
@@ -14,7 +14,7 @@ export const useRequestSender = () => {
   const [id, setId] = useState(generateId);
 
   return async body => {
-    await dispatch(createRecord('shift-requests', { ...body, id }));
+    await dispatch(addRecord('shift-requests', { ...body, id }));
     setId(generateId());
     showToast(t(body.sick ? 'scheduling.sickSent' : 'scheduling.requestSent'));
   };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { countDaysBetween } from '../../../../domain/index.js';
-import { selectCurrentUser } from '../../../selectors/index.js';
+import { selectSignedInUser } from '../../../selectors/index.js';
 import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
 
 const KIND_ICONS = {
@@ -29,7 +29,7 @@ const getStatus = ({ status, closedReason }) => {
 export const useRequestTexts = request => {
   const { t } = useTranslation();
   const { formatShift, formatDateRange, getUserName } = useShiftFormats();
-  const userId = useSelector(selectCurrentUser).id;
+  const userId = useSelector(selectSignedInUser).id;
   const { requesterId, targetUserId, shiftSummary, targetShiftSummary, from, to } = request;
   const kind = getKind(request);
   const status = getStatus(request);

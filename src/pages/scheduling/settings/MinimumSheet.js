@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { MAX_MINIMUM_COUNT, minimumSchema } from '../../../../domain/scheduling/index.js';
-import { createRecord } from '../../../actions/index.js';
+import { addRecord } from '../../../actions/index.js';
 import { selectFacility } from '../../../selectors/index.js';
 import { Card, Form, IconAction, ListRow, Row, Sheet, Text } from '../../../widgets/index.js';
 import { listWeekdays, useShiftFormats } from '../useShiftFormats.js';
@@ -83,7 +83,7 @@ export const MinimumSheet = ({ minimum, onClose }) => {
         schema={minimumSchema}
         initialValues={minimum}
         toBody={({ counts }) => ({ ...minimum, counts })}
-        onSubmit={body => dispatch(createRecord('staffing-minimums', body))}
+        onSubmit={body => dispatch(addRecord('staffing-minimums', body))}
         onSuccess={onClose}
       />
     </Sheet>

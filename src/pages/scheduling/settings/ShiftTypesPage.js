@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { formatWallTimes, shiftTypeSchema } from '../../../../domain/scheduling/index.js';
-import { createRecord, deleteRecord, updateRecord } from '../../../actions/index.js';
+import { addRecord, removeRecord, updateRecord } from '../../../actions/index.js';
 import { selectShiftTypes } from '../../../selectors/scheduling/index.js';
 import {
   Button,
@@ -41,7 +41,7 @@ const ShiftTypeSheet = ({ type, onClose }) => {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await dispatch(deleteRecord('shift-types', type.id));
+    await dispatch(removeRecord('shift-types', type.id));
     onClose();
   };
 
@@ -57,7 +57,7 @@ const ShiftTypeSheet = ({ type, onClose }) => {
         initialValues={type}
         onSubmit={body =>
           dispatch(
-            type.id ? updateRecord('shift-types', type.id, body) : createRecord('shift-types', body)
+            type.id ? updateRecord('shift-types', type.id, body) : addRecord('shift-types', body)
           )
         }
         onSuccess={onClose}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { deleteRecord } from '../../../actions/index.js';
+import { removeRecord } from '../../../actions/index.js';
 import { editShift } from '../../../actions/scheduling/index.js';
 import { useToast } from '../../../hooks/index.js';
 import { SCREENS } from '../../../routes.js';
-import { selectCurrentUser, selectNow } from '../../../selectors/index.js';
+import { selectSignedInUser, selectNow } from '../../../selectors/index.js';
 import { Button, Row, useDialog } from '../../../widgets/index.js';
 import { useWarningConfirmation } from '../candidates.js';
 import { DropButton } from './DropButton.js';
@@ -19,14 +19,14 @@ export const ManagerButtons = ({ shift, isSick }) => {
   const showToast = useToast();
   const { confirm } = useDialog();
   const confirmWarnings = useWarningConfirmation();
-  const isOwn = useSelector(selectCurrentUser).id === shift.assigneeId;
+  const isOwn = useSelector(selectSignedInUser).id === shift.assigneeId;
   const hasEnded = useSelector(selectNow) >= shift.end;
   const needsCover = isSick || shift.status === 'open';
 
   const openPage = screen => navigation.navigate(screen, { shiftId: shift.id });
 
   const deleteDraft = async () => {
-    await dispatch(deleteRecord('shifts', shift.id));
+    await dispatch(removeRecord('shifts', shift.id));
     showToast(t('scheduling.draftsDeleted', { count: 1 }));
     navigation.goBack();
   };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { BLOCK_ERRORS, checkAssignment, toSlot } from '../../../../domain/scheduling/index.js';
-import { selectCurrentUser, selectFacility } from '../../../selectors/index.js';
+import { selectSignedInUser, selectFacility } from '../../../selectors/index.js';
 import { selectStoredWorkloads } from '../../../selectors/scheduling/index.js';
 import { Banner, Button } from '../../../widgets/index.js';
 import { Findings } from '../Findings.js';
@@ -15,7 +15,7 @@ export const PickupButton = ({ shift }) => {
   const { formatError } = useShiftFormats();
   const sendShiftRequest = useRequestSender();
   const facility = useSelector(selectFacility);
-  const workload = useSelector(selectStoredWorkloads).get(useSelector(selectCurrentUser).id);
+  const workload = useSelector(selectStoredWorkloads).get(useSelector(selectSignedInUser).id);
   const check = checkAssignment(workload, toSlot(shift, facility));
 
   if (check.blocks.length > 0) {

@@ -13,7 +13,7 @@ import {
   resolveShiftTimes,
   shiftFormSchema,
 } from '../../../../domain/scheduling/index.js';
-import { createRecord } from '../../../actions/index.js';
+import { addRecord } from '../../../actions/index.js';
 import { editShift } from '../../../actions/scheduling/index.js';
 import { useToast } from '../../../hooks/index.js';
 import {
@@ -114,7 +114,7 @@ const ShiftForm = ({ storedShift, initialValues }) => {
   const saveShift = async values => {
     const shift = toShift(values, parseShiftTimes);
     if (!(await confirmWarnings(shift))) return false;
-    return dispatch(original ? editShift(original, shift) : createRecord('shifts', shift));
+    return dispatch(original ? editShift(original, shift) : addRecord('shifts', shift));
   };
 
   const handleSuccess = ({ draft }) => {

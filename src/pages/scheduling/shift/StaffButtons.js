@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { getLocalDate } from '../../../../domain/index.js';
 import { usePermission } from '../../../hooks/index.js';
 import { SCREENS } from '../../../routes.js';
-import { selectCurrentUser, selectNow, selectTimezone } from '../../../selectors/index.js';
+import { selectSignedInUser, selectNow, selectTimezone } from '../../../selectors/index.js';
 import { Button, Row } from '../../../widgets/index.js';
 import { TimeOffButton } from '../requests/TimeOffButton.js';
 import { DropButton } from './DropButton.js';
@@ -16,7 +16,7 @@ export const StaffButtons = ({ shift, requests }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canManage = usePermission('shifts.manage');
-  const user = useSelector(selectCurrentUser);
+  const user = useSelector(selectSignedInUser);
   const timezone = useSelector(selectTimezone);
   const now = useSelector(selectNow);
   const shiftId = shift.id;

@@ -9,7 +9,7 @@ import {
   getTimeOfDay,
   resolveShiftTimes,
 } from '../../../../domain/scheduling/index.js';
-import { createRecord } from '../../../actions/index.js';
+import { addRecord } from '../../../actions/index.js';
 import { TOUCH_TARGET } from '../../../globalStyles/index.js';
 import { usePermission } from '../../../hooks/index.js';
 import { SCREENS } from '../../../routes.js';
@@ -58,7 +58,7 @@ const QuickAdd = ({ user, date, departmentId, onOpenPage, onAdded }) => {
 
   const addDraft = async shift => {
     if (!(await confirmWarnings(shift))) return;
-    await dispatch(createRecord('shifts', shift));
+    await dispatch(addRecord('shifts', shift));
     onAdded();
   };
 

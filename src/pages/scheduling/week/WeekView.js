@@ -6,7 +6,7 @@ import { addDays } from '../../../../domain/index.js';
 import { getOfflineRange } from '../../../../domain/scheduling/index.js';
 import { usePermission, useRecordQuery } from '../../../hooks/index.js';
 import { SCREENS } from '../../../routes.js';
-import { selectCurrentUser, selectFacility, selectToday } from '../../../selectors/index.js';
+import { selectSignedInUser, selectFacility, selectToday } from '../../../selectors/index.js';
 import { Column, LoadState } from '../../../widgets/index.js';
 import { CellSheet } from './CellSheet.js';
 import { WeekGrid } from './WeekGrid.js';
@@ -14,7 +14,7 @@ import { WeekGrid } from './WeekGrid.js';
 // Fetches what the working set lacks. A week that it holds is shown without waiting, offline too.
 const useWeekQuery = (departmentId, weekStart) => {
   const canManage = usePermission('shifts.manage');
-  const { departmentIds } = useSelector(selectCurrentUser);
+  const { departmentIds } = useSelector(selectSignedInUser);
   const offlineRange = getOfflineRange(useSelector(selectToday), useSelector(selectFacility));
   const range = { from: weekStart, to: addDays(weekStart, 6) };
   const isStored =
