@@ -6,7 +6,7 @@ import { SPACING } from '../globalStyles/index.js';
 /** `gap` is a key of SPACING, or "none". `grow` takes the parent's remaining space. */
 export const Column = ({ gap = 'md', grow = false, align, style, ...props }) => (
   <View
-    style={[gapStyles[gap], align && { alignItems: align }, grow && styles.grow, style]}
+    style={[gapStyles[gap], grow && styles.grow, style, align && { alignItems: align }]}
     {...props}
   />
 );

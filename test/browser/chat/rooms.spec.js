@@ -55,6 +55,8 @@ test('a direct message reaches a colleague on a wide screen, beside their rooms'
   await enterRoom(receiver, 'Ines Duarte');
   await expect(getBubble(receiver, 'Can we talk at handover?')).toBeInViewport();
   await expect(receiver.getByRole('button', /^Maple wing,/)).toBeInViewport();
+  await expect(receiver.getField('Message')).toBeInViewport();
+  expect((await receiver.getField('Message').boundingBox()).y).toBeGreaterThan(600);
   await checkScreen(receiver, 'chat-wide');
 
   await sender.tap('Members and files');
