@@ -47,7 +47,11 @@ const sendFrame = async ({ socket, frames, send }, frame) => {
   await resetReadPositions();
   const stateBefore = await getStoredState();
   const responseTypes = ['error', EVENT_CASES[frame.type].responseType];
-  const findResponse = () => frames.find(({ type }) => responseTypes.includes(type));
+  // A new user also gets `room.updated` for their department's room.
+  const findResponse = () =>
+    frames.find(
+      ({ type, room = site.room }) => responseTypes.includes(type) && room.id === site.room.id
+    );
   frames.splice(0);
   send(frame);
   while (!findResponse()) await once(socket, 'message', { signal: AbortSignal.timeout(20_000) });
