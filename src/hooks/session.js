@@ -1,9 +1,10 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { hasPermission } from '../../domain/index.js';
 import { getFormats } from '../localization/index.js';
-import { toastShown } from '../reducers/index.js';
+import { toastHidden, toastShown } from '../reducers/index.js';
 import { selectSignedInUser, selectTimezone } from '../selectors/index.js';
 
 export const usePermission = permission =>
@@ -18,4 +19,12 @@ export const useFormats = () => {
 export const useToast = () => {
   const dispatch = useDispatch();
   return text => dispatch(toastShown(text));
+};
+
+/** For a sheet or form, over which an earlier "Saved" would read as if it were about this one. */
+export const useToastDismissal = () => {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    dispatch(toastHidden());
+  }, [dispatch]);
 };

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '../globalStyles/index.js';
+import { useToastDismissal } from '../hooks/index.js';
 import { IconAction } from './Button.js';
 import { UnsavedInputContext } from './contexts.js';
 import { Column, Row } from './Layout.js';
@@ -19,6 +20,7 @@ const SheetPanel = ({ title, subtitle, scroll = true, footer, onClose, children 
     if (!hasUnsavedInput() || (await confirmDiscard())) onClose();
   };
   useOverlayFocus(requestClose);
+  useToastDismissal();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

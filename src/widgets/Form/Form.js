@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormats } from '../../hooks/index.js';
+import { useFormats, useToastDismissal } from '../../hooks/index.js';
 import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
 import { useAsyncPress, useUnsavedInput } from '../contexts.js';
@@ -42,6 +42,7 @@ export const Form = ({
   const { formatError } = useFormats();
   const [submitError, setSubmitError] = useState(null);
   const fields = descriptions.filter(Boolean).map(resolveField);
+  useToastDismissal();
 
   const resolveSubmission = inputValues => {
     const values = parseValues(fields, inputValues);

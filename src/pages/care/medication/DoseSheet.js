@@ -1,8 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { toastHidden } from '../../../reducers/index.js';
 import { Banner, Sheet } from '../../../widgets/index.js';
 import { ResidentSummary } from '../ResidentSummary.js';
 import { DoseFacts } from './DoseFacts.js';
@@ -21,15 +19,9 @@ const formatAmount = amount => amount.replace(/(\d) /g, '$1\u00a0');
 /** Shows one dose with its records, and records, corrects or reviews it. */
 export const DoseSheet = ({ openedDose, onClose }) => {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const dose = useLiveDose(openedDose);
   const recorder = useDoseRecorder(dose);
   const [formFields, setFormFields] = useState(null);
-
-  // The previous dose's "Saved" toast would read as if it were about this dose.
-  useEffect(() => {
-    dispatch(toastHidden());
-  }, [dispatch]);
 
   const { order, resident, entry, entries } = dose;
   const isUnrecorded = order.prn ? entries.length === 0 : !entry;
