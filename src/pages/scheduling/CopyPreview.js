@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../utilities/index.js';
 import { Banner, Card, ListRow, Text } from '../../widgets/index.js';
 import { Findings } from './Findings.js';
-import { joinDetails, useShiftFormats } from './useShiftFormats.js';
+import { useShiftFormats } from './useShiftFormats.js';
 
 const MAX_LISTED_COUNT = 30;
 

@@ -9,11 +9,12 @@ import { getShiftMinutes, getWeeklyLimitMinutes } from '../../../domain/scheduli
 import { SCREENS } from '../../routes.js';
 import { selectSignedInUser, selectFacility, selectNow } from '../../selectors/index.js';
 import { selectOwnShifts, selectShiftRequests } from '../../selectors/scheduling/index.js';
+import { joinDetails } from '../../utilities/index.js';
 import { Card, EmptyState, ListRow, Tag, Text } from '../../widgets/index.js';
 import { CardColumn } from './CardColumn.js';
 import { TimeOffButton } from './requests/TimeOffButton.js';
 import { useColleagueSummary } from './useColleagueSummary.js';
-import { joinDetails, useShiftFormats } from './useShiftFormats.js';
+import { useShiftFormats } from './useShiftFormats.js';
 
 const OwnShiftRow = ({ shift, index }) => {
   const { t } = useTranslation();

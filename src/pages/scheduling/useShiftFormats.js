@@ -7,10 +7,9 @@ import { findShiftType, formatWallTimes, getWallTimes } from '../../../domain/sc
 import { useFormats } from '../../hooks/index.js';
 import { selectDepartmentsById, selectTimezone, selectUsersById } from '../../selectors/index.js';
 import { selectShiftTypes } from '../../selectors/scheduling/index.js';
+import { joinDetails } from '../../utilities/index.js';
 
 const REFERENCE_SUNDAY = '2023-12-31';
-
-export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** ISO weekdays in the order of the facility's week. */
 export const listWeekdays = firstWeekday =>

@@ -9,6 +9,7 @@ import { useFormats, useRecord } from '../../../hooks/index.js';
 import { SCREENS } from '../../../routes.js';
 import { selectAppointments } from '../../../selectors/care/index.js';
 import { selectNow, selectTimezone, selectToday } from '../../../selectors/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Button, Card, ListRow, ResourceLoadState, Text } from '../../../widgets/index.js';
 import { AppointmentSheet } from './AppointmentSheet.js';
 
@@ -43,7 +44,7 @@ const AppointmentRow = ({ appointment: { residentId, type, start }, ...props }) 
     <ListRow
       leading={<Text variant="strong">{formatTime(start)}</Text>}
       title={type}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       {...props}
     />
   );

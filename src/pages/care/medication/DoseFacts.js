@@ -4,8 +4,9 @@ import { useSelector } from 'react-redux';
 
 import { selectSignedInUser } from '../../../selectors/index.js';
 import { selectLastGivenEntries } from '../../../selectors/medication/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Card, Column, Row, Tag, Text } from '../../../widgets/index.js';
-import { joinDetails, useMarText } from './useMarText.js';
+import { useMarText } from './useMarText.js';
 
 const Fact = ({ label, value, tag }) => (
   <Row>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../../utilities/index.js';
 import { Banner, Sheet } from '../../../widgets/index.js';
 import { ResidentSummary } from '../ResidentSummary.js';
 import { DoseFacts } from './DoseFacts.js';
@@ -11,7 +12,6 @@ import { ResultButtons } from './ResultButtons.js';
 import { StaleRecordsBanner } from '../StaleRecordsBanner.js';
 import { useDoseRecorder } from './useDoseRecorder.js';
 import { useLiveDose } from './useLiveDose.js';
-import { joinDetails } from './useMarText.js';
 
 // A number that wraps away from its unit reads as part of the drug's name.
 const formatAmount = amount => amount.replace(/(\d) /g, '$1\u00a0');

@@ -3,8 +3,9 @@ import { useSelector } from 'react-redux';
 
 import { getCurrentTerms } from '../../../../domain/care/medication/index.js';
 import { selectNow } from '../../../selectors/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Banner } from '../../../widgets/index.js';
-import { joinDetails, useMarText } from './useMarText.js';
+import { useMarText } from './useMarText.js';
 
 export const DoseWarnings = ({ dose, warnings }) => {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import {
   selectReviewCount,
   selectUnloadedMarResource,
 } from '../../../selectors/medication/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Tile } from '../../../widgets/index.js';
-import { joinDetails } from './useMarText.js';
 
 // Long enough for Home to be painted, and shorter than the two taps that open a dose.
 const PREPARE_DELAY_MS = 500;

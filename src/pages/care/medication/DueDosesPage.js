@@ -9,6 +9,7 @@ import {
   selectReviewCount,
   selectUnloadedMarResource,
 } from '../../../selectors/medication/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import {
   EmptyState,
   Page,
@@ -20,7 +21,7 @@ import { useDepartmentFilter } from '../useDepartmentFilter.js';
 import { DoseSheet } from './DoseSheet.js';
 import { ReviewTable } from './ReviewTable.js';
 import { StaleRecordsBanner } from '../StaleRecordsBanner.js';
-import { joinDetails, useMarText } from './useMarText.js';
+import { useMarText } from './useMarText.js';
 
 // Memoized, so that opening a dose renders only its sheet.
 const DoseRound = memo(({ onDosePress }) => {

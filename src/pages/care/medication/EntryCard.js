@@ -7,8 +7,9 @@ import { needsReview, resolutionSchema } from '../../../../domain/care/medicatio
 import { isFutureTime } from '../../../../domain/index.js';
 import { runRecordAction } from '../../../actions/index.js';
 import { usePermission } from '../../../hooks/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Button, Card, Column, Form, Row, Tag, Text } from '../../../widgets/index.js';
-import { joinDetails, useMarText } from './useMarText.js';
+import { useMarText } from './useMarText.js';
 
 /** One record of a dose. A nurse resolves its flags here. Only the current one has `onCorrect`. */
 export const EntryCard = ({ entry, isCorrecting, onCorrect }) => {

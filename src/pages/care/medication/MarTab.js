@@ -14,6 +14,7 @@ import {
   selectResidentOrders,
   selectUnloadedMarResource,
 } from '../../../selectors/medication/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import {
   Button,
   Card,
@@ -25,7 +26,6 @@ import {
 import { DoseSheet } from './DoseSheet.js';
 import { OrderRow } from './OrderRow.js';
 import { StaleRecordsBanner } from '../StaleRecordsBanner.js';
-import { joinDetails } from './useMarText.js';
 
 /** Fetches the orders and entries of a date that is older than the working set. */
 const useMarHistory = (residentId, date) => {

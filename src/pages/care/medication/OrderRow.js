@@ -17,9 +17,10 @@ import {
   selectTimezone,
   selectToday,
 } from '../../../selectors/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Button, Column, Icon, Row, Text, Touchable } from '../../../widgets/index.js';
 import { DoseCell } from './DoseCell.js';
-import { joinDetails, useMarText } from './useMarText.js';
+import { useMarText } from './useMarText.js';
 
 /** One order on the MAR, as it stood on `date`, with that date's `doses`. */
 export const OrderRow = ({ order, date, doses, onDosePress, onEdit }) => {

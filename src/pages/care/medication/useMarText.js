@@ -5,6 +5,7 @@ import { isUpcomingDose } from '../../../../domain/care/medication/index.js';
 import { addDays, getLocalDate, getWeekStart } from '../../../../domain/index.js';
 import { useFormats } from '../../../hooks/index.js';
 import { selectNow, selectTimezone, selectUsersById } from '../../../selectors/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 
 const STATE_TONES = {
   due: 'accent',
@@ -17,8 +18,6 @@ const STATE_TONES = {
   away: 'neutral',
   withdrawn: 'neutral',
 };
-
-export const joinDetails = (...details) => details.filter(Boolean).join(' · ');
 
 /** The wording that the medication screens share. */
 export const useMarText = () => {

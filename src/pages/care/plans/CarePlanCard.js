@@ -7,6 +7,7 @@ import { SPACING } from '../../../globalStyles/index.js';
 import { useFormats, usePermission, useRecordQuery } from '../../../hooks/index.js';
 import { selectPlanInterventions } from '../../../selectors/care/index.js';
 import { selectNow, selectToday } from '../../../selectors/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Card, Column, ListRow, LoadState, Row, Tag, Text } from '../../../widgets/index.js';
 import { CarePlanActions } from './CarePlanActions.js';
 import { InterventionTags } from './InterventionTags.js';
@@ -23,7 +24,7 @@ const PlanOverview = ({ plan }) => {
         {plan.diagnosisTitle}
       </Text>
       <Row wrap justify="space-between">
-        <Text variant="caption">{[plan.diagnosisCode, review].filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{joinDetails(plan.diagnosisCode, review)}</Text>
         {isReviewDue(plan, today) && <Tag tone="caution" label={t('carePlans.reviewDue')} />}
         {plan.status === 'closed' && <Tag label={t('carePlans.closed')} />}
       </Row>

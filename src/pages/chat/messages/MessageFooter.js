@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { SPACING } from '../../../globalStyles/index.js';
 import { useFormats } from '../../../hooks/index.js';
 import { selectIsUnplayed, selectMessageReceipts } from '../../../selectors/chat/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Text } from '../../../widgets/index.js';
 import { VoiceTime } from './VoicePlayer.js';
 
@@ -38,7 +39,7 @@ export const MessageFooter = ({ message, onPress }) => {
       <Text variant="caption">
         {hasAudio && <VoiceTime note={message} />}
         {hasAudio && ' · '}
-        {(message.urgent ? [delivery, time] : [time, delivery]).filter(Boolean).join(' · ')}
+        {message.urgent ? joinDetails(delivery, time) : joinDetails(time, delivery)}
       </Text>
       {isUnplayed && (
         <Text variant="label" color="accent">

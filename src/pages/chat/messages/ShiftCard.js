@@ -10,6 +10,7 @@ import { SCREENS } from '../../../routes.js';
 import { selectUserId } from '../../../selectors/chat/index.js';
 import { selectNow } from '../../../selectors/index.js';
 import { selectPendingRequests } from '../../../selectors/scheduling/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Button, Column, Row, Tag, Text } from '../../../widgets/index.js';
 import { useChatFormats } from '../useChatFormats.js';
 
@@ -62,9 +63,7 @@ export const ShiftCard = ({ message }) => {
           {t('chat.coverNeeded')}
         </Text>
         <Text variant="heading">{`${formatInstantDate(start)} · ${formatTimeRange(start, end)}`}</Text>
-        <Text variant="caption">
-          {[t(`roles.${role}`), department?.name].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="caption">{joinDetails(t(`roles.${role}`), department?.name)}</Text>
       </Column>
       {Boolean(message.body) && <Text>{message.body}</Text>}
       {statusTag ? (

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { dismissNotices } from '../../../actions/scheduling/index.js';
 import { useRecord, useRecordQuery } from '../../../hooks/index.js';
 import { selectUpdateNotices } from '../../../selectors/scheduling/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import {
   Button,
   Card,
@@ -16,7 +17,7 @@ import {
 } from '../../../widgets/index.js';
 import { CardColumn } from '../CardColumn.js';
 import { RequestCard } from '../requests/RequestCard.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 
 const CHANGE_TONES = { added: 'good', changed: 'caution', removed: 'danger' };
 

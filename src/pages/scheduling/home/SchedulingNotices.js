@@ -12,9 +12,10 @@ import {
   selectPendingRequests,
   selectUpdateNotices,
 } from '../../../selectors/scheduling/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Banner } from '../../../widgets/index.js';
 import { RequestBanner } from '../requests/RequestBanner.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 
 const RequestNotices = () => {
   const { t } = useTranslation();

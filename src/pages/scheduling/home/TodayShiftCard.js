@@ -6,9 +6,10 @@ import { findTodayShift } from '../../../../domain/scheduling/index.js';
 import { SCREENS } from '../../../routes.js';
 import { selectNow, selectTimezone } from '../../../selectors/index.js';
 import { selectOwnShifts, selectSickShiftIds } from '../../../selectors/scheduling/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Card, ResourceLoadState, Text, Touchable } from '../../../widgets/index.js';
 import { useColleagueSummary } from '../useColleagueSummary.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 
 const TodayShift = ({ shift }) => {
   const { t } = useTranslation();

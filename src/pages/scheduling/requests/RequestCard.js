@@ -3,8 +3,9 @@ import { useSelector } from 'react-redux';
 
 import { usePermission } from '../../../hooks/index.js';
 import { selectSignedInUser } from '../../../selectors/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Card, Column, Icon, Row, Tag, Text } from '../../../widgets/index.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 import { CancelTimeOffButton, DecisionButtons, PartyButtons } from './RequestButtons.js';
 import { RequestReview } from './RequestReview.js';
 import { useRequestTexts } from './useRequestTexts.js';

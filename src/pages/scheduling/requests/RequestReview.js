@@ -5,9 +5,10 @@ import { useSelector } from 'react-redux';
 import { COLORS, RADIUS, SPACING } from '../../../globalStyles/index.js';
 import { useRemoteData } from '../../../hooks/index.js';
 import { selectRotaRevision } from '../../../selectors/scheduling/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Banner, Column, LoadState, Text } from '../../../widgets/index.js';
 import { Findings } from '../Findings.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 
 const PersonEffect = ({ person }) => {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { useRecord, useRemoteData } from '../../../hooks/index.js';
 import { selectRotaRevision } from '../../../selectors/scheduling/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import {
   Button,
   Card,
@@ -17,7 +18,7 @@ import {
   Text,
   useUnsavedInput,
 } from '../../../widgets/index.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 import { NoteField } from './NoteField.js';
 import { useRequestSender } from './useRequestSender.js';
 

@@ -3,7 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { countDaysBetween } from '../../../../domain/index.js';
 import { selectSignedInUser } from '../../../selectors/index.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { joinDetails } from '../../../utilities/index.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 
 const KIND_ICONS = {
   swap: 'arrow-right',

@@ -6,9 +6,8 @@ import { workDetailsSchema } from '../../../../domain/accounts/index.js';
 import { writeRecord } from '../../../actions/index.js';
 import { useFormats } from '../../../hooks/index.js';
 import { selectActiveUsers, selectFacility } from '../../../selectors/index.js';
-import { filterBySearch } from '../../../utilities/index.js';
+import { filterBySearch, joinDetails } from '../../../utilities/index.js';
 import { Form, NoMatches, Page, SearchField, Sheet, Table } from '../../../widgets/index.js';
-import { joinDetails } from '../useShiftFormats.js';
 
 export const StaffHoursPage = () => {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { rankCandidates, toSlot } from '../../../../domain/scheduling/index.js';
 import { useRemoteData } from '../../../hooks/index.js';
 import { selectFacility, selectUsersById } from '../../../selectors/index.js';
 import { selectRotaRevision, selectStoredWorkloads } from '../../../selectors/scheduling/index.js';
-import { filterBySearch } from '../../../utilities/index.js';
+import { filterBySearch, joinDetails } from '../../../utilities/index.js';
 import {
   Banner,
   Card,
@@ -21,7 +21,7 @@ import {
 } from '../../../widgets/index.js';
 import { getCandidatesRequest } from '../candidates.js';
 import { Findings } from '../Findings.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 
 // Offline, the phone's own records are ranked, so that a manager still sees whom to call.
 const useRanking = shift => {

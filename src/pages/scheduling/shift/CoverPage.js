@@ -9,10 +9,11 @@ import { editShift } from '../../../actions/scheduling/index.js';
 import { useToast } from '../../../hooks/index.js';
 import { selectNow } from '../../../selectors/index.js';
 import { selectShiftRequests } from '../../../selectors/scheduling/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Banner, Button, CallButton, Page, Row, useDialog } from '../../../widgets/index.js';
 import { useWarningConfirmation } from '../candidates.js';
 import { RecordLoader } from '../RecordLoader.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 import { CandidateList } from './CandidateList.js';
 
 // Leaves room for the list. The request has the whole note.

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRemoteData } from '../../../hooks/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Card, ListRow, LoadState, Text } from '../../../widgets/index.js';
 import { Findings } from '../Findings.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 
 export const ShiftHistory = ({ shift }) => {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import {
   selectConcurrentShifts,
   selectShiftRequests,
 } from '../../../selectors/scheduling/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import {
   Avatar,
   CallButton,
@@ -20,7 +21,7 @@ import { useAssigneeCheck } from '../candidates.js';
 import { Findings } from '../Findings.js';
 import { RecordLoader } from '../RecordLoader.js';
 import { RequestBanner } from '../requests/RequestBanner.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 import { ManagerButtons } from './ManagerButtons.js';
 import { ShiftHistory } from './ShiftHistory.js';
 import { ShiftSummary } from './ShiftSummary.js';

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { getShiftMinutes } from '../../../../domain/scheduling/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Card, Column, Row, Tag, Text } from '../../../widgets/index.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 
 /** The card at the top of a page about one shift. */
 export const ShiftSummary = ({ shift, children }) => {

@@ -6,8 +6,9 @@ import { useDispatch } from 'react-redux';
 import { sendBulkRequest } from '../../../actions/rotaTools/index.js';
 import { writeShifts } from '../../../actions/scheduling/index.js';
 import { useToast } from '../../../hooks/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Banner, Button, Page, Row, useDialog } from '../../../widgets/index.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 import { FillProposal } from './FillProposal.js';
 import { RangeControls, toWeekRange } from './RangeControls.js';
 

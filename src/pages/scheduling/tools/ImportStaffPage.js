@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { IMPORT_LIMITS } from '../../../../domain/scheduling/tools/limits.js';
 import { useFormats, useToast } from '../../../hooks/index.js';
 import { selectDepartmentsById, selectUsersById } from '../../../selectors/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Banner, Table, Text } from '../../../widgets/index.js';
 import { ExampleTable } from './ExampleTable.js';
 import { ImportPage } from './ImportPage.js';
@@ -27,7 +28,7 @@ const StaffItemsTable = ({ items }) => {
       weeklyHours !== undefined && t('duration.hours', { hours: formatNumber(weeklyHours) }),
       phone,
     ];
-    return `${email}\n${details.filter(Boolean).join(' · ')}`.trim();
+    return `${email}\n${joinDetails(...details)}`.trim();
   };
   const columns = [
     {

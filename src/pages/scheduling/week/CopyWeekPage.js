@@ -5,9 +5,10 @@ import { useDispatch } from 'react-redux';
 import { addDays } from '../../../../domain/index.js';
 import { writeShifts } from '../../../actions/scheduling/index.js';
 import { useRemoteData, useToast } from '../../../hooks/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Button, LoadState, Page, Row, Text } from '../../../widgets/index.js';
 import { CopyPreview } from '../CopyPreview.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 import { WeekPager } from './WeekPager.js';
 
 const COPY_PATH = '/shifts/copy-week';

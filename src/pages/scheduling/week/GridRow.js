@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../../globalStyles/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Avatar, Column, Row, Text } from '../../../widgets/index.js';
-import { joinDetails } from '../useShiftFormats.js';
 import { GRID_FONT_SCALE } from './GridChip.js';
 import { GridCell } from './GridCell.js';
 

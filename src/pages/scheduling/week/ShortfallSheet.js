@@ -9,8 +9,9 @@ import {
   selectUnstaffedShifts,
   selectUpcomingMissingShifts,
 } from '../../../selectors/scheduling/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Banner, Button, Card, ListRow, Sheet, Tag } from '../../../widgets/index.js';
-import { joinDetails, useShiftFormats } from '../useShiftFormats.js';
+import { useShiftFormats } from '../useShiftFormats.js';
 import { useWeekCommands } from './useWeekCommands.js';
 
 const ShortfallRow = ({ shortfall, index }) => {
