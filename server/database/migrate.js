@@ -3,17 +3,18 @@ import { fileURLToPath } from 'node:url';
 import { Logger, runMigrations } from 'graphile-worker';
 import noop from 'lodash/noop.js';
 import { runner } from 'node-pg-migrate';
-import pg from 'pg';
+
+import { createWorkerPool } from './workerPool.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url));
 
 /** Brings the schema and the job queue up to date. Concurrent callers wait for one another. */
 export const migrateDatabase = async (connectionString, directory = MIGRATIONS_DIRECTORY) => {
-  const client = new pg.Client(connectionString);
-  await client.connect();
+  const pgPool = createWorkerPool({ connectionString, maxConnections: 2 });
+  const client = await pgPool.connect();
   try {
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await runMigrations({ connectionString, logger: new Logger(() => noop) });
+    await runMigrations({ pgPool, logger: new Logger(() => noop) });
     await runner({
       dbClient: client,
       dir: directory,
@@ -24,6 +25,8 @@ export const migrateDatabase = async (connectionString, directory = MIGRATIONS_D
       log: noop,
     });
   } finally {
-    await client.end();
+    client.release();
+    // Closing the connection releases the advisory lock.
+    await pgPool.end();
   }
 };

@@ -4,14 +4,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import noop from 'lodash/noop.js';
 
+import { createWorkerPool } from '../database/index.js';
+
 const CONCURRENCY = 3;
 const RESTART_DELAY_MS = 2000;
 
-const startWorkers = async ({ settings, log, runTask, taskNames, schedules }) => {
+const startWorkers = async (pgPool, { log, runTask, taskNames, schedules }) => {
   const runner = await run({
-    connectionString: settings.DATABASE_URL,
+    pgPool,
     concurrency: CONCURRENCY,
-    maxPoolSize: CONCURRENCY + 1,
     noHandleSignals: true,
     // Without batching, a failure to record a job's result is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
@@ -34,7 +35,13 @@ const startWorkers = async ({ settings, log, runTask, taskNames, schedules }) =>
  * Graphile Worker stops itself when the database is unreachable, so this starts it again.
  */
 export const startJobRunner = async options => {
-  let workers = await startWorkers(options);
+  const pgPool = createWorkerPool({
+    connectionString: options.settings.DATABASE_URL,
+    // One connection listens for new jobs.
+    maxConnections: CONCURRENCY + 1,
+    onIdleError: error => options.log.error(`Job runner connection failed: ${error.message}`),
+  });
+  let workers = await startWorkers(pgPool, options);
   let isStopping = false;
 
   const restartOnExit = async () => {
@@ -43,7 +50,7 @@ export const startJobRunner = async options => {
     await workers?.stop();
     await sleep(RESTART_DELAY_MS);
     if (isStopping) return;
-    workers = await startWorkers(options).catch(error => {
+    workers = await startWorkers(pgPool, options).catch(error => {
       options.log.error({ err: error }, 'Job runner did not start');
     });
     if (isStopping) await workers?.stop();
@@ -55,6 +62,7 @@ export const startJobRunner = async options => {
     stop: async () => {
       isStopping = true;
       await workers?.stop();
+      await pgPool.end();
     },
   };
 };

@@ -6,7 +6,7 @@ import noop from 'lodash/noop.js';
 import { addMinutes } from '../../../domain/index.js';
 import { queueJobs, startJobRunner } from '../../../server/jobs/index.js';
 import { startTestServer, waitUntil } from '../../support/server.js';
-import { startDatabaseRelay } from './support.js';
+import { startDatabaseRelay, startHalfOpenRelay } from './support.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -45,6 +45,26 @@ for (const [outcome, finishTask] of [
     assert.equal(await waitUntil(() => tasks.later.mock.callCount()), 1);
   });
 }
+
+test('a connection that PostgreSQL ends after the runner stopped is logged, not thrown', async () => {
+  const relay = await startHalfOpenRelay(server);
+  const loggedErrors = [];
+  const runner = await startJobRunner({
+    settings: { DATABASE_URL: relay.databaseUrl },
+    log: { error: message => loggedErrors.push(message) },
+    taskNames: ['unused'],
+    schedules: [],
+    runTask: noop,
+  });
+  await runner.stop();
+
+  await server.db.raw(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and application_name = 'half-open'`);
+  await relay.close();
+
+  assert.match(await waitUntil(() => loggedErrors[0]), /terminating connection/);
+});
 
 test('two runners run a timed job once each minute', { timeout: 60_000 }, async context => {
   const minutes = ['2020-01-01T00:01:00.000Z', '2020-01-01T00:02:00.000Z'];

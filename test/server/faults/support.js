@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 
 import countBy from 'lodash/countBy.js';
 import difference from 'lodash/difference.js';
@@ -13,6 +15,7 @@ import { waitUntil } from '../../support/server.js';
 const WRITES_PER_QUEUE = 20;
 const OPENING_STOCK = 100;
 const TABLES = ['punches', 'marEntries', 'interventionLogs', 'supplyTxns'];
+const TERMINATE_MESSAGE = Buffer.from('X\0\0\0\x04');
 
 /** A relay to the test database. Connections to `databaseUrl` have application_name "relayed". */
 export const startDatabaseRelay = async ({ settings }) => {
@@ -21,6 +24,31 @@ export const startDatabaseRelay = async ({ settings }) => {
   url.host = `127.0.0.1:${relay.port}`;
   url.searchParams.set('application_name', 'relayed');
   return { ...relay, databaseUrl: url.href };
+};
+
+/**
+ * A relay that forwards neither a client's Terminate message nor its FIN, so that the backend
+ * outlives the client's `end()`, as it does on a busy database server.
+ */
+export const startHalfOpenRelay = async ({ settings }) => {
+  const url = new URL(settings.DATABASE_URL);
+  const target = { port: url.port || 5432, host: url.hostname };
+  const relay = createServer({ allowHalfOpen: true }, client => {
+    const upstream = connect(target);
+    upstream.on('error', () => client.destroy()).pipe(client);
+    client.on('error', () => upstream.destroy());
+    client.on('data', chunk => {
+      if (!chunk.equals(TERMINATE_MESSAGE)) upstream.write(chunk);
+    });
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  url.host = `127.0.0.1:${relay.address().port}`;
+  url.searchParams.set('application_name', 'half-open');
+  return {
+    databaseUrl: url.href,
+    /** Resolves once every backend has closed its connection. */
+    close: () => once(relay.close(), 'close'),
+  };
 };
 
 /** One queue of `{ path, body }` for each kind of write that a phone can hold while offline. */
