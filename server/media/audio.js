@@ -1,19 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { ADTS, EncodedPacketSink, FLAC, MP3, MP4, OGG, WAVE, WEBM } from 'mediabunny';
 
-import {
-  ADTS,
-  BufferSource,
-  EncodedPacketSink,
-  FLAC,
-  Input,
-  Logging,
-  LogLevel,
-  MP3,
-  MP4,
-  OGG,
-  WAVE,
-  WEBM,
-} from 'mediabunny';
+import { openContainer } from './containers.js';
 
 const MIME_BY_FORMAT = new Map([
   [MP4, 'audio/mp4'],
@@ -28,9 +15,6 @@ const MIME_BY_FORMAT = new Map([
 const DURATION_TOLERANCE_SECONDS = 0.5;
 // Only a corrupt header states a longer time for a file within the size limit.
 const MAX_PLAUSIBLE_SECONDS = 24 * 60 * 60;
-
-// Its warnings about a damaged file would go to the console, outside the server's JSON log.
-Logging.level = LogLevel.Silent;
 
 const readContainer = async input => {
   const tracks = await input.getTracks();
@@ -50,10 +34,7 @@ const readContainer = async input => {
 
 /** Resolves to `{ mime, seconds }`, or to null unless the file is one readable audio track. */
 export const readAudio = async path => {
-  const input = new Input({
-    source: new BufferSource(await readFile(path)),
-    formats: [...MIME_BY_FORMAT.keys()],
-  });
+  const input = await openContainer(path, [...MIME_BY_FORMAT.keys()]);
   try {
     return await readContainer(input);
   } catch {

@@ -7,7 +7,7 @@ const MAX_PIXEL_COUNT = 65_000_000;
 const MAX_SIDE_PIXELS = 4096;
 const THUMBNAIL_SIDE_PIXELS = 640;
 const SHRINK_TO_FIT = { fit: 'inside', withoutEnlargement: true };
-const UNDECODABLE_MIME_PATTERN = /^image\/(avif|hei)/;
+const SUPPORTED_MIME_PATTERN = /^image\/(jpeg|a?png|webp|gif)$/;
 
 // Each file is decoded once, so the cache would only hold memory and open files.
 sharp.cache(false);
@@ -15,7 +15,7 @@ sharp.cache(false);
 let lastConversion = Promise.resolve();
 
 const encodePhoto = async (path, mime) => {
-  if (UNDECODABLE_MIME_PATTERN.test(mime)) {
+  if (!SUPPORTED_MIME_PATTERN.test(mime)) {
     throw new ApiError(422, 'photo_unsupported', `file is ${mime}; send JPEG, PNG, WebP or GIF`);
   }
   const throwDamagedError = () => {
@@ -27,7 +27,7 @@ const encodePhoto = async (path, mime) => {
   const { width, height } = await image.metadata().catch(throwDamagedError);
   if (width * height > MAX_PIXEL_COUNT) {
     const message = `file has ${width * height} pixels; the limit is ${MAX_PIXEL_COUNT}`;
-    throw new ApiError(422, 'photo_unsupported', message);
+    throw new ApiError(422, 'photo_too_large', message);
   }
 
   const { data: content, info } = await image

@@ -109,6 +109,13 @@ test('markup labelled as a photo is served as a download', async () => {
   assert.equal(headers.get('x-content-type-options'), 'nosniff');
 });
 
+for (const text of ['GIFT list for the party', 'Nut free menu for Monday']) {
+  test(`the text "${text}" is not taken for a photo or a video`, async () => {
+    const { url } = await uploadFile(nurse, text, { name: 'notes.txt' });
+    assert.equal((await nurse.get(url)).toString(), text);
+  });
+}
+
 test('a file of exactly 10 MB is accepted', async () => {
   assert.equal((await uploadFile(nurse, Buffer.alloc(MAX_FILE_BYTES))).size, 10_485_760);
 });

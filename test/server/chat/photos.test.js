@@ -70,10 +70,43 @@ test('a photo whose header states too many pixels is refused before decoding', a
   const frameHeaderOffset = bytes.indexOf(Buffer.from([0xff, 0xc0]));
   bytes.writeUInt16BE(9000, frameHeaderOffset + 5);
   bytes.writeUInt16BE(9000, frameHeaderOffset + 7);
-  await assert.rejects(uploadFile(admin, bytes), { status: 422, code: 'photo_unsupported' });
+  await assert.rejects(uploadFile(admin, bytes), { status: 422, code: 'photo_too_large' });
 });
 
-test('a HEIC photo is refused, because its location cannot be removed', async () => {
-  const header = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
-  await assert.rejects(uploadFile(admin, header), { status: 422, code: 'photo_unsupported' });
+for (const [format, header] of [
+  ['HEIC', '\0\0\0\x18ftypheic\0\0\0\0mif1heic'],
+  ['AVIF', '\0\0\0\x18ftypavif\0\0\0\0mif1avif'],
+  ['JPEG XL', '\0\0\0\x0cJXL \r\n\x87\n'],
+  ['DNG', 'II*\0\x08\0\0\0\x01\0\x12\xc6\x01\0\x04\0\0\0\x01\x04\0\0\0\0\0\0'],
+  ['Canon raw', 'II*\0\x10\0\0\0CR\x02\0\0\0\0\0'],
+]) {
+  test(`a photo in ${format} is refused, because its location cannot be removed`, async () => {
+    const bytes = Buffer.from(header, 'latin1');
+    await assert.rejects(uploadFile(admin, bytes), { status: 422, code: 'photo_unsupported' });
+  });
+}
+
+test('a GIF loses a location in its comment', async () => {
+  const gif = await drawImage(8, 8).gif().toBuffer();
+  const commentAndTrailer = Buffer.from('\x21\xfe\x0751.5007\0;', 'latin1');
+  const { url } = await uploadFile(admin, Buffer.concat([gif.subarray(0, -1), commentAndTrailer]));
+  assert.equal((await admin.get(url)).includes('51.5007'), false);
+});
+
+test('a TIFF scan with a portrait and a landscape page is stored unchanged', async () => {
+  const scan = await readFixture('scan-2-pages.tif');
+  assert.deepEqual(await admin.get((await uploadFile(admin, scan)).url), scan);
+});
+
+for (const byteOrder of ['little-endian', 'big-endian']) {
+  test(`a ${byteOrder} TIFF with a location in Exif is refused`, async () => {
+    const bytes = await readFixture(`scan-gps-${byteOrder}.tif`);
+    await assert.rejects(uploadFile(admin, bytes), { status: 422, code: 'photo_unsupported' });
+  });
+}
+
+test('a TIFF with a location in XMP is refused', async () => {
+  const xmp = '<rdf:Description exif:GPSLatitude="51,30.042N"/>';
+  const bytes = await drawImage(8, 8).withXmp(xmp).tiff().toBuffer();
+  await assert.rejects(uploadFile(admin, bytes), { status: 422, code: 'photo_unsupported' });
 });
