@@ -1,3 +1,5 @@
+import { getFileExtension } from '../../domain/chat/index.js';
+
 const MAX_NAME_LENGTH = 150;
 const DEFAULT_NAME = 'file';
 // Control characters, and the direction overrides that can disguise an extension.
@@ -19,6 +21,6 @@ export const normalizeFileName = (statedName = '') => {
   const name = baseName.replace(HIDDEN_CHARACTER_PATTERN, '').normalize('NFC').trim();
   const characters = [...name];
   if (characters.length <= MAX_NAME_LENGTH) return name || DEFAULT_NAME;
-  const extension = name.match(/\.\w{1,10}$/)?.[0] ?? '';
+  const extension = getFileExtension(name);
   return characters.slice(0, MAX_NAME_LENGTH - extension.length).join('') + extension;
 };

@@ -7,6 +7,7 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import uuid from 'react-native-uuid';
 
+import { getFileExtension } from '../../domain/chat/index.js';
 import { ApiError } from '../../domain/index.js';
 import { DEFAULT_MIME, files, moveToDataDirectory } from './files.js';
 import { parseFileUri } from './paths.js';
@@ -15,11 +16,9 @@ import { parseFileUri } from './paths.js';
 const PHOTO_OPTIONS = { mediaType: 'photo', maxWidth: 2048, maxHeight: 2048, quality: 0.8 };
 const MAX_PHOTO_COUNT = 10;
 
-const getExtension = name => name.match(/\.[a-z\d]{1,10}$/i)?.[0] ?? '';
-
 // The extension is kept, because iOS derives the type from it for viewing and for uploads.
 const importFile = async (directory, { uri, name, mime }) => {
-  const path = `${directory}/${uuid.v4()}${getExtension(name)}`;
+  const path = `${directory}/${uuid.v4()}${getFileExtension(name)}`;
   await moveToDataDirectory(parseFileUri(uri), path).catch(error => {
     throw new ApiError(0, 'file_unreadable', error.message);
   });
@@ -51,7 +50,7 @@ const importPhotos = (directory, assets = []) =>
     assets.map(({ uri, type }) =>
       importFile(directory, {
         uri,
-        name: `IMG_${moment().format('YYYYMMDD_HHmmss')}${getExtension(uri)}`,
+        name: `IMG_${moment().format('YYYYMMDD_HHmmss')}${getFileExtension(uri)}`,
         mime: type === 'image/jpg' ? 'image/jpeg' : type,
       })
     )

@@ -1,3 +1,4 @@
+import { getFileExtension } from '../../../domain/chat/index.js';
 import { mediaCached } from '../../reducers/index.js';
 import { selectMessage, selectRoom } from '../../selectors/chat/index.js';
 import { selectAccountId } from '../../selectors/index.js';
@@ -16,9 +17,9 @@ const EXTENSIONS_BY_MIME = {
 
 const pendingDownloads = new Map();
 
-/** The extension for a message's file, with its dot. It is short and ASCII, or else empty. */
+/** The extension for a message's file, with its dot. */
 export const getExtension = ({ mediaMime, attachment }) =>
-  EXTENSIONS_BY_MIME[mediaMime] ?? attachment.name.match(/\.[a-z\d]{1,10}$/i)?.[0] ?? '';
+  EXTENSIONS_BY_MIME[mediaMime] ?? getFileExtension(attachment.name);
 
 export const getRoomCacheDirectory = roomId => `${MEDIA_CACHE_DIRECTORY}/${roomId}`;
 
