@@ -15,6 +15,7 @@ import { parseFileUri } from './paths.js';
 // Resizing needs both bounds. A quality below 1 re-encodes, which drops GPS data and converts HEIC.
 const PHOTO_OPTIONS = { mediaType: 'photo', maxWidth: 2048, maxHeight: 2048, quality: 0.8 };
 const MAX_PHOTO_COUNT = 10;
+const PHOTO_EXTENSIONS = { 'image/jpeg': '.jpg', 'image/png': '.png', 'image/gif': '.gif' };
 
 // The extension is kept, because iOS derives the type from it for viewing and for uploads.
 const importFile = async (directory, { uri, name, mime }) => {
@@ -44,17 +45,16 @@ const copyToCache = async documents => {
   throw new ApiError(0, 'file_unreadable', failures[0].copyError);
 };
 
-// The library's own file names are UUIDs, and iOS reports JPEG as image/jpg.
+const importPhoto = (directory, { uri, type }) => {
+  // Any other type is JPEG by now: iOS calls it image/jpg, and Android keeps a HEIC photo's label.
+  const mime = type in PHOTO_EXTENSIONS ? type : 'image/jpeg';
+  // The library's own file names are UUIDs.
+  const name = `IMG_${moment().format('YYYYMMDD_HHmmss')}${PHOTO_EXTENSIONS[mime]}`;
+  return importFile(directory, { uri, name, mime });
+};
+
 const importPhotos = (directory, assets = []) =>
-  Promise.all(
-    assets.map(({ uri, type }) =>
-      importFile(directory, {
-        uri,
-        name: `IMG_${moment().format('YYYYMMDD_HHmmss')}${getFileExtension(uri)}`,
-        mime: type === 'image/jpg' ? 'image/jpeg' : type,
-      })
-    )
-  );
+  Promise.all(assets.map(asset => importPhoto(directory, asset)));
 
 // On iOS the library opens a black viewfinder after a denial. Android's camera app needs no grant.
 const assertCameraPermission = async () => {

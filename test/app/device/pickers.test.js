@@ -107,8 +107,15 @@ describe.each([
     expect(readdirSync(fileSystem.CachesDirectoryPath)).toEqual([]);
   });
 
-  test('normalizes image/jpg', async () => {
-    expect(await pickers[method](OPTIONS)).toMatchObject([{ mime: 'image/jpeg' }]);
+  test.each([
+    ['jpg', 'image/jpeg', '.jpg'],
+    ['heic', 'image/jpeg', '.jpg'],
+    ['png', 'image/png', '.png'],
+  ])('describes a re-encoded photo labelled %s as %s', async (label, mime, extension) => {
+    const uri = createCacheFile(`rn_image_picker_lib_temp_2.${label}`, 'photo');
+    launchPicker.mockResolvedValue({ assets: [{ uri, type: `image/${label}` }] });
+    const name = expect.stringContaining(extension);
+    expect(await pickers[method](OPTIONS)).toMatchObject([{ name, mime }]);
   });
 
   test('asks for a resized, re-encoded photo that stays out of the gallery', async () => {
