@@ -9,6 +9,13 @@ const findPlaceholder = createSynonymLookup({
   open: 'open, open shift, open shifts, unassigned, vacant, turnos libres, sin asignar, vacante',
 });
 
+/** Returns `isAssigneeName(text)`: whether `text` could mean one of `users`, or open shifts. */
+export const createAssigneePredicate = users => {
+  const matchName = createNameMatcher(users);
+  return text =>
+    text.includes('@') || Boolean(findPlaceholder(text)) || matchName(text).candidates.length > 0;
+};
+
 const createAssigneeResolver = (users, { isGrid, review }) => {
   const resolveId = createIdResolver(review, 'person', users, [ANSWERS.OPEN]);
   const idsByEmail = new Map(users.map(({ email, id }) => [email, id]));

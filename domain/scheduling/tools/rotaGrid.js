@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy.js';
 import pick from 'lodash/pick.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 
 import { getCell, hasErrorValue, hasValue } from './cells.js';
 import {
@@ -17,6 +18,7 @@ import {
 import { isDateLike } from './dateParts.js';
 
 const PERSON_FIELDS = ['name', 'firstName', 'lastName', 'email', 'role', 'department'];
+const DAYS_PER_WEEK = 7;
 const WEEKDAY_INITIALS_PATTERN = /MTWTF|LM[MX]JV/i;
 // A title has at most two dates side by side.
 const CERTAIN_DATE_RUN_LENGTH = 3;
@@ -58,7 +60,7 @@ const mergeDateCells = (upper, lower) => {
 };
 
 /** A row of dates or weekdays. A person's row can hold numbers too, but it has their name. */
-const isHeadingRow = (dayCells, nameCell) => {
+const isHeadingRow = (dayCells, nameCell, isAssigneeName) => {
   const texts = dayCells.filter(hasValue).map(cell => cell.text);
   const hasName = hasValue(nameCell) && !findField(nameCell.text);
   // Otherwise the rows below broken date formulas would take the previous table's dates.
@@ -66,10 +68,10 @@ const isHeadingRow = (dayCells, nameCell) => {
   const dateTexts = texts.filter(
     text => !(hasName && /^\d\d?([.,]\d+)?$/.test(text)) && isDateLike(text)
   );
-  return (
-    new Set(dateTexts).size >= Math.min(7, Math.floor(texts.length / 2) + 1) ||
-    WEEKDAY_INITIALS_PATTERN.test(texts.join(''))
-  );
+  const dateCount = new Set(dateTexts).size;
+  if (dateCount >= DAYS_PER_WEEK || WEEKDAY_INITIALS_PATTERN.test(texts.join(''))) return true;
+  // Excel stores a typed "7-3" as 7 March, so an assignee's row can hold a few dates.
+  return dateCount > texts.length / 2 && !(hasName && isAssigneeName(nameCell.text));
 };
 
 /** Without a name heading, the names are in the most varied column left of the dates. */
@@ -84,22 +86,25 @@ const findPersonColumns = (cellRows, headerRow, firstDayColumn) => {
 };
 
 /** Reads names down and dates across. A later row of dates starts another table. */
-export const readGrid = (cellRows, header) => {
+export const readGrid = (cellRows, header, isAssigneeName) => {
   let headingRow = header[0].row;
   let dayColumns = listDayColumns(header);
   const columns = findPersonColumns(cellRows, headingRow, dayColumns[0]);
   assertColumn(getNameColumn(columns), 'name');
 
+  const personColumns = Object.values(columns);
   const entries = [];
+  const unusedHeadings = listUnusedHeadings(header, [...personColumns, ...dayColumns]);
   const dateRows = [dayColumns.map(column => getCell(header, column))];
   for (const cells of cellRows.slice(headingRow).filter(isDataRow)) {
     const fields = readFields(cells, columns);
     const dayCells = dayColumns.map(column => getCell(cells, column));
-    if (isHeadingRow(dayCells, fields.name)) {
+    if (isHeadingRow(dayCells, fields.name, isAssigneeName)) {
       const upperCells = headingRow === cells[0].row - 1 ? dateRows.pop() : [];
       const findUpperCell = column => upperCells.find(cell => cell.column === column);
       headingRow = cells[0].row;
       dayColumns = listDayColumns(cells, dayColumns);
+      unusedHeadings.push(...listUnusedHeadings(cells, [...personColumns, ...dayColumns]));
       dateRows.push(
         dayColumns.map(column => mergeDateCells(findUpperCell(column), getCell(cells, column)))
       );
@@ -114,6 +119,6 @@ export const readGrid = (cellRows, header) => {
     isGrid: true,
     entries,
     dateCells: dateRows.flat().filter(cell => hasValue(cell) || usedDateCells.has(cell)),
-    unusedHeadings: listUnusedHeadings(header, [...Object.values(columns), ...dayColumns]),
+    unusedHeadings: uniq(unusedHeadings),
   };
 };

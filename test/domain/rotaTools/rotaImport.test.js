@@ -164,3 +164,29 @@ test("a table headed by error values does not take the previous table's dates", 
   assert.deepEqual(problems, [['error_value', 3, 2]]);
   assert.deepEqual(shifts, ['wen 2027-10-04 07:00 15:00']);
 });
+
+// Excel stores a typed "7-3" as 7 March.
+for (const name of ['Wen Zhao', 'Wen', 'wen@example.org', 'Open']) {
+  test(`a date in the row of "${name}" does not start another table`, () => {
+    const { shifts } = planImport(['Name|2027-10-04', `${name}|2027-03-07 00:00`, 'Inés Duarte|E']);
+    assert.deepEqual(shifts, ['ines 2027-10-04 07:00 15:00']);
+  });
+}
+
+test('a date in place of a shift is asked about', () => {
+  const { questions } = planImport(['Name|2027-10-04', 'Wen Zhao|2027-03-07 00:00']);
+  assert.deepEqual(
+    questions.map(({ kind, row, column }) => [kind, row, column]),
+    [['shiftType', 2, 2]]
+  );
+});
+
+test("a later table's unused column is listed", () => {
+  const { unusedHeadings } = planImport([
+    'Name|2027-10-04|Total',
+    'Wen Zhao|E|8',
+    'Name|2027-10-11|2027-10-12 (BH)|Total',
+    'Wen Zhao|E|E|16',
+  ]);
+  assert.deepEqual(unusedHeadings, ['Total', '2027-10-12 (BH)']);
+});

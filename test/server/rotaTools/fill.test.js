@@ -68,6 +68,16 @@ test("a person's shift in another department is given as the reason", async () =
   assert.deepEqual((await previewFill(site)).unfilled[0].reasons, [{ code: 'overlap', count: 1 }]);
 });
 
+test('a shift is not proposed for the person whose drop of it was approved', async () => {
+  const site = await createRotaFacility(server);
+  const shift = await site.addShift('2027-10-04', { assigneeId: site.nurse.id });
+  const drop = await site.nurse.post('/shift-requests', { type: 'drop', shiftId: shift.id });
+  await site.admin.post(`/shift-requests/${drop.id}/approve`);
+  const { assignments, unfilled } = await previewFill(site);
+  assert.deepEqual(assignments, []);
+  assert.deepEqual(unfilled[0].reasons, [{ code: 'dropped', count: 1 }]);
+});
+
 test('a shift that has started is not proposed', async () => {
   const site = await createRotaFacility(server);
   await site.addShift('2027-09-20');
