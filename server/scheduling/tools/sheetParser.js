@@ -11,16 +11,11 @@ import { parseWorkbook } from './workbooks.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
-// Excel's "Unicode Text" format.
-const UTF16_SIGNATURE = Buffer.from([0xff, 0xfe]);
 const EXCEL_EPOCH_MS = Date.parse('1899-12-30');
 
-const hasSignature = (bytes, signature) => signature.equals(bytes.subarray(0, signature.length));
-
 const decodeText = bytes => {
-  const encoding = hasSignature(bytes, UTF16_SIGNATURE) ? 'utf-16le' : 'utf-8';
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
     throw new ApiError(422, 'not_utf8', 'file is neither an XLSX workbook nor valid UTF-8 text');
   }
@@ -77,7 +72,7 @@ const toRows = data => {
 
 /** Resolves to the `{ name, rows }` of each sheet that has content. Every cell is trimmed text. */
 export const parseSheets = async bytes => {
-  const isZip = hasSignature(bytes, ZIP_SIGNATURE);
+  const isZip = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
   const sheets = (isZip ? await parseWorkbook(bytes) : parseCsv(bytes))
     .map(({ sheet, data }) => ({ name: sheet, rows: toRows(data) }))
     .filter(({ rows }) => rows.length > 0);

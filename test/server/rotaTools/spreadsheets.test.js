@@ -25,7 +25,6 @@ const CSV_FORMS = {
   'a byte order mark and mixed line ends': '\uFEFFName,Role\r\nInés Duarte,Nurse\r\r\n',
   'quotes and stray spaces': '" Name ","Role"\n"Inés\u00A0\nDuarte", Nurse',
   'decomposed accents': 'Name,Role\nIne\u0301s Duarte,Nurse',
-  'UTF-16 text': Buffer.from('\uFEFFName\tRole\r\nInés Duarte\tNurse', 'utf16le'),
   'trailing separators': 'Name,Role,,\nInés Duarte,Nurse,,\n,,,\n',
 };
 
@@ -89,6 +88,7 @@ test('an uploaded workbook answers with every sheet that has content', async () 
 const UNREADABLE_FILES = [
   ['an empty file', '', 422, 'empty_spreadsheet'],
   ['Windows-1252 text', Buffer.from('Name\nInés', 'latin1'), 422, 'not_utf8'],
+  ['UTF-16 text', Buffer.from('\uFEFFName\nInés', 'utf16le'), 422, 'not_utf8'],
   ['a ZIP archive of text', zipSync({ 'a.txt': strToU8('a') }), 422, 'invalid_workbook'],
   ['a sheet of 6,001 rows', 'a\n'.repeat(6001), 413, 'too_many_rows'],
   ['a sheet of 401 columns', 'a,'.repeat(401), 413, 'too_many_columns'],
