@@ -55,6 +55,17 @@ test('a forgotten password is reset with the mailed code', async ({ server, open
   await phone.expectText('Today');
 });
 
+test('a failed first pull offers a retry', async ({ server, openPhone }) => {
+  const { admin } = await server.createFacility();
+  const phone = await openPhone();
+  await phone.page.route('**/api/users*', route => route.abort());
+  await phone.fill('Email', admin.email);
+  await phone.fill('Password', SAMPLE_PASSWORD);
+  await phone.tap('Sign in');
+  await phone.expectText('Try again');
+  await checkScreen(phone, 'first-sync');
+});
+
 test('a refused form shows the cause and keeps its input', async ({ server, openPhone }) => {
   const { admin } = await server.createFacility();
   const phone = await openPhone(admin);
@@ -84,9 +95,10 @@ test('closing a form with typed text asks first', async ({ server, openPhone }) 
   const phone = await openPhone(admin);
   await phone.openTab('More');
   await phone.tap('Departments');
+  await checkScreen(phone, 'departments');
   await phone.tap('Add department');
   await phone.fill('Name', 'Cedar wing');
-  await checkScreen(phone, 'departments');
+  await checkScreen(phone, 'department-form');
   await phone.tap('Close');
   await checkScreen(phone, 'discard-dialog');
   await phone.tap('Keep editing');
@@ -137,6 +149,7 @@ test('a deactivated person returns to sign-in at once', async ({ server, openPho
   await adminPhone.openTab('More');
   await adminPhone.tap('Staff');
   await adminPhone.tap(/^Ines Duarte/);
+  await checkScreen(adminPhone, 'staff-edit');
   await adminPhone.tap('Deactivate');
   await adminPhone.expectText('Deactivate Ines Duarte?');
   await adminPhone.tap('Deactivate');

@@ -71,6 +71,7 @@ test.describe('as a nurse', () => {
     ward.setClock('10:01');
     await restartOnHome(phone);
     await expectButton(phone, 'Doses due: 0, 1 missed');
+    await checkScreen(phone, 'home-nurse');
     await openMar(phone);
     await checkScreen(phone, 'medication-mar');
     await phone.tap('Ramipril, 09:00, Missed');

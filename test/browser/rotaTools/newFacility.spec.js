@@ -52,6 +52,10 @@ const fillFourWeeks = async phone => {
   await tapWeekAction(phone, 'Fill open shifts');
   await phone.tap('4', 'radio');
   await checkScreen(phone, 'rota-tools-fill');
+  await phone.tap('Make a proposal');
+  await phone.expectText('No open shifts to fill');
+  await checkScreen(phone, 'rota-tools-fill-empty');
+  await phone.tap('Start again');
   await phone.tap('Add open shifts for the minimums');
   await phone.expectText(/^168 /);
   await phone.tap('Make a proposal');

@@ -27,6 +27,10 @@ test('a rota is imported once its questions are answered, and can be undone', as
   await openNextWeek(phone);
   await tapWeekAction(phone, 'Import a rota');
   await checkScreen(phone, 'rota-tools-import-rota');
+  await chooseFile(phone, 'Menu.csv', 'Lunch,Supper');
+  await phone.expectText(/^No column of names was found/);
+  await checkScreen(phone, 'rota-tools-refused-file');
+  await phone.tap('Start again');
   await chooseFile(phone, 'October.csv', ROTA_CSV);
   await phone.expectText('2 questions to answer first');
   await expect(phone.getByRole('button', 'Import')).toBeDisabled();
@@ -38,12 +42,14 @@ test('a rota is imported once its questions are answered, and can be undone', as
   await phone.tap('Accept the suggestion');
   await phone.tap('Problems', 'tab');
   await phone.expectText('Row 3, column D');
+  await checkScreen(phone, 'rota-tools-problems');
   await phone.tap('Shifts', 'tab');
   await checkScreen(phone, 'rota-tools-rota-preview');
 
   await phone.tap('Import');
   await phone.tap('Import now');
   await phone.expectText('2 draft shifts added');
+  await checkScreen(phone, 'rota-tools-imported');
   expect((await site.listShifts()).map(({ start }) => start)).toEqual([
     '2027-10-04T14:00:00.000Z',
     '2027-10-05T06:00:00.000Z',
@@ -70,6 +76,7 @@ test('a week is filled and exported', async ({ site, openPhone }) => {
     await phone.tap('Make a proposal');
     await phone.tap('Open (1)', 'tab');
     await phone.expectText('Short rest: 1 person');
+    await checkScreen(phone, 'rota-tools-unfilled');
 
     await phone.tap('Shifts', 'tab');
     await phone.tap(/Thu 7 Oct/, 'checkbox');
@@ -104,6 +111,7 @@ test("a nurse's calendar address works until they turn it off", async ({
   await phone.openTab('More');
   await phone.tap('Shifts in my calendar');
   await phone.expectText('Your shifts in your own calendar');
+  await checkScreen(phone, 'rota-tools-calendar-off');
   await phone.tap('Create my address');
   const { pathname, search } = new URL(await phone.getByText(/calendar\.ics/).textContent());
   const getFeedStatus = async () =>

@@ -183,4 +183,5 @@ test("the grid follows the facility's first weekday and a person's weekly hours"
 
   await phone.expectText('3 – 9 Oct');
   await phone.expectText('Care staff · 0 of 22.5 h');
+  await checkScreen(phone, 'scheduling-week-wide');
 });

@@ -106,6 +106,8 @@ test('absences reach the manager live', async ({ server, openPhone }) => {
     await checkScreen(anaPhone, 'scheduling-sick');
     await anaPhone.tap('Report sick');
 
+    await managerPhone.expectText('Ana Silva is off sick');
+    await checkScreen(managerPhone, 'home-manager');
     await managerPhone.tap(/^Ana Silva is off sick/);
     await expect(managerPhone.getByRole('button', 'Call Ben Okoro')).toBeVisible();
     await checkScreen(managerPhone, 'scheduling-cover');

@@ -115,5 +115,6 @@ test.describe('as care staff', () => {
     await phone.tap('Sync: Check');
     await phone.expectText('Gloves: used 3');
     await phone.expectText(/that is more than the 1 on hand/);
+    await checkScreen(phone, 'sync-attention');
   });
 });
