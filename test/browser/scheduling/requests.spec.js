@@ -67,12 +67,18 @@ test('absences reach the manager live', async ({ server, openPhone }) => {
   const { manager, ana, addShift, setMinimum } = await createRota(server, MONDAY_MORNING);
   await addShift(ana, '2027-10-04');
   await addShift(ana, '2027-10-07');
+  await addShift(ana, '2027-10-03', '18:00-02:00');
   await setMinimum('Early', 1);
   const [managerPhone, anaPhone] = await Promise.all([openPhone(manager), openPhone(ana)]);
 
-  await test.step('time off is reviewed, approved and later cancelled', async () => {
+  await test.step('time off from today does not list a shift that has ended', async () => {
     await anaPhone.openTab('Schedule');
     await anaPhone.tap('Ask for time off');
+    await anaPhone.fill('First day', '04/10/2027');
+    await anaPhone.expectText('If approved, you give up this shift');
+  });
+
+  await test.step('time off is reviewed, approved and later cancelled', async () => {
     await anaPhone.fill('First day', '07/10/2027');
     await anaPhone.expectText('If approved, you give up this shift');
     await checkScreen(anaPhone, 'scheduling-time-off');

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { getInstantRange, isDate } from '../../../../domain/index.js';
 import { isOverlapping, timeOffFormSchema } from '../../../../domain/scheduling/index.js';
-import { selectTimezone } from '../../../selectors/index.js';
+import { selectNow, selectTimezone } from '../../../selectors/index.js';
 import { selectOwnShifts } from '../../../selectors/scheduling/index.js';
 import { Banner, Form, Page } from '../../../widgets/index.js';
 import { useShiftFormats } from '../useShiftFormats.js';
@@ -13,7 +13,10 @@ const AffectedShifts = ({ from, to }) => {
   const { t } = useTranslation();
   const { formatShift } = useShiftFormats();
   const range = getInstantRange(from, to, useSelector(selectTimezone));
-  const shifts = useSelector(selectOwnShifts).filter(shift => isOverlapping(shift, range));
+  const now = useSelector(selectNow);
+  const shifts = useSelector(selectOwnShifts).filter(
+    shift => shift.end > now && isOverlapping(shift, range)
+  );
   if (shifts.length === 0) return null;
   return (
     <Banner
