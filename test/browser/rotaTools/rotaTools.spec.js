@@ -46,6 +46,11 @@ test('a rota is imported once its questions are answered, and can be undone', as
   await phone.tap('Shifts', 'tab');
   await checkScreen(phone, 'rota-tools-rota-preview');
 
+  await test.step('going back asks before it discards the answers', async () => {
+    await phone.tap('Back');
+    await phone.tap('Keep editing');
+  });
+
   await phone.tap('Import');
   await phone.tap('Import now');
   await phone.expectText('2 draft shifts added');
@@ -74,6 +79,7 @@ test('a week is filled and exported', async ({ site, openPhone }) => {
   await test.step('a proposal explains what stays open, and an unticked shift is not assigned', async () => {
     await tapWeekAction(phone, 'Fill open shifts');
     await phone.tap('Make a proposal');
+    await phone.expectText('4 – 10 Oct · Maple wing');
     await phone.tap('Open (1)', 'tab');
     await phone.expectText('Short rest: 1 person');
     await checkScreen(phone, 'rota-tools-unfilled');

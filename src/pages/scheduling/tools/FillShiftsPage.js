@@ -77,8 +77,8 @@ export const FillShiftsPage = ({ navigation, route }) => {
     <Page
       title={t('fill.title')}
       subtitle={joinDetails(
-        getDepartmentName(range.departmentId),
-        formatDateRange(range.from, range.to)
+        formatDateRange(range.from, range.to),
+        getDepartmentName(range.departmentId)
       )}
       scroll={false}
       footer={

@@ -2,17 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { pickSpreadsheet, sendBulkRequest } from '../../../actions/rotaTools/index.js';
+import { pickSpreadsheet } from '../../../actions/rotaTools/index.js';
 import { useFormats } from '../../../hooks/index.js';
-import {
-  Banner,
-  Button,
-  LoadState,
-  Page,
-  Row,
-  SelectInput,
-  useDialog,
-} from '../../../widgets/index.js';
+import { Banner, Button, LoadState, Page, Row, SelectInput } from '../../../widgets/index.js';
+import { ImportButton } from './ImportButton.js';
 import { ImportPreview } from './ImportPreview.js';
 import { useImportPreview } from './useImportPreview.js';
 
@@ -32,12 +25,11 @@ export const ImportPage = ({
 }) => {
   const { t } = useTranslation();
   const { formatError } = useFormats();
-  const { confirm } = useDialog();
   const dispatch = useDispatch();
   const [file, setFile] = useState(null);
   const [sheetIndex, setSheetIndex] = useState(0);
-  const { body, preview, error, isPending, startPreview, refreshPreview, addAnswers } =
-    useImportPreview(path);
+  const previewState = useImportPreview(path);
+  const { preview, error, startPreview, refreshPreview, addAnswers } = previewState;
 
   const selectSheet = ({ sheets }, index) => {
     setSheetIndex(index);
@@ -66,29 +58,6 @@ export const ImportPage = ({
     );
   }
 
-  const confirmImport = async () => {
-    const { problems, digest } = preview;
-    const problemNote =
-      problems.length > 0 && t('import.problemsLeftOut', { count: problems.length });
-    const isConfirmed = await confirm({
-      title: t('import.confirmTitle'),
-      message: [...describeConfirmation(preview), problemNote].filter(Boolean).join('\n\n'),
-      confirmLabel: t('import.confirm'),
-    });
-    if (!isConfirmed) return;
-    try {
-      onImported(await dispatch(sendBulkRequest(path, { ...body, digest })));
-    } catch (importError) {
-      if (importError.status === 409) refreshPreview();
-      throw importError;
-    }
-  };
-
-  const isReady =
-    Boolean(preview) &&
-    !isPending &&
-    preview.counts.added + preview.counts.updated > 0 &&
-    preview.questions.every(({ answer }) => answer);
   const sheetField = {
     label: t('import.sheet'),
     options: file.sheets.map(({ name }, index) => ({
@@ -105,12 +74,11 @@ export const ImportPage = ({
       footer={
         <Row align="stretch">
           <Button grow label={t('rotaTools.startAgain')} onPress={() => setFile(null)} />
-          <Button
-            grow
-            variant="filled"
-            label={t('import.submit')}
-            disabled={!isReady}
-            onPress={confirmImport}
+          <ImportButton
+            path={path}
+            previewState={previewState}
+            describeConfirmation={describeConfirmation}
+            onImported={onImported}
           />
         </Row>
       }
