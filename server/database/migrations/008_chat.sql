@@ -88,6 +88,8 @@ create index on chat_messages (room_id, seq) where kind = 'file';
 create index on chat_messages (room_id, seq) where urgent;
 create index on chat_messages (sent_at) where urgent and escalated_at is null;
 create index on chat_messages (upload_id) where upload_id is not null;
+-- For the foreign key check when a draft shift is deleted.
+create index on chat_messages (shift_id) where shift_id is not null;
 -- Search uses the first for a rare word, and walks the second for a common one.
 create index on chat_messages using gin (search_terms);
 create index on chat_messages (facility_id, sent_at);
