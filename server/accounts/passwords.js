@@ -14,18 +14,32 @@ const MAX_RESET_REQUESTS = 5;
 // Verified for an unknown email, so that the response time does not reveal which emails exist.
 const DECOY_HASH = await hash(randomUUID());
 
-/** Resolves to the active user's id, or to null when the email or the password is wrong. */
-const verifyPassword = async (context, { email, password, ip }) => {
+const queryActiveAccount = (db, email) =>
+  db('users')
+    .join('credentials', 'credentials.authUid', 'users.authUid')
+    .where({ email, active: true });
+
+/**
+ * Resolves to the result of `action(context, userId)`, run in a transaction, or to null when
+ * `email` and `password` are not those of an active user.
+ */
+const runWithPassword = async (context, { email, password, ip }, action) => {
   const attemptKey = `password:${email}:${ip}`;
   await countAttempt(context, attemptKey, MAX_FAILED_PASSWORDS);
-  const account = await context
-    .db('users')
-    .join('credentials', 'credentials.authUid', 'users.authUid')
-    .where({ email, active: true })
-    .first('id', 'passwordHash');
-  if (!(await verify(account?.passwordHash ?? DECOY_HASH, password.normalize()))) return null;
-  await clearAttempts(context, attemptKey);
-  return account.id;
+  const account = await queryActiveAccount(context.db, email).first('passwordHash');
+  const passwordHash = account?.passwordHash ?? DECOY_HASH;
+  if (!(await verify(passwordHash, password.normalize()))) return null;
+
+  return context.db.transaction(async db => {
+    // A reset or a deactivation during the hashing must not miss the session that `action` adds.
+    const user = await queryActiveAccount(db, email)
+      .where({ passwordHash })
+      .forNoKeyUpdate()
+      .first('id');
+    if (!user) return null;
+    await clearAttempts({ db }, attemptKey);
+    return action({ ...context, db }, user.id);
+  });
 };
 
 export const storePassword = async ({ db }, { authUid }, password) => {
@@ -41,19 +55,20 @@ const replacePassword = async (context, password) => {
 };
 
 export const logIn = async (context, { body, ip }) => {
-  const userId = await verifyPassword(context, { ...body, ip });
-  if (!userId) throw new ApiError(401, 'invalid_credentials', 'email or password is incorrect');
-  return createSession(context, userId);
+  const session = await runWithPassword(context, { ...body, ip }, createSession);
+  if (!session) throw new ApiError(401, 'invalid_credentials', 'email or password is incorrect');
+  return session;
 };
 
 export const changePassword = async (context, { body, ip }) => {
-  const { email } = context.user;
-  if (!(await verifyPassword(context, { email, password: body.currentPassword, ip }))) {
-    const details = { field: 'currentPassword' };
-    throw new ApiError(422, 'wrong_password', 'currentPassword is incorrect', details);
-  }
-  await context.db.transaction(db => replacePassword({ ...context, db }, body.password));
-  return {};
+  const credentials = { email: context.user.email, password: body.currentPassword, ip };
+  const result = await runWithPassword(context, credentials, async transactionContext => {
+    await replacePassword(transactionContext, body.password);
+    return {};
+  });
+  if (result) return result;
+  const details = { field: 'currentPassword' };
+  throw new ApiError(422, 'wrong_password', 'currentPassword is incorrect', details);
 };
 
 /** Answers alike for every email. Someone who has no password yet is invited again. */

@@ -5,11 +5,12 @@ import { join } from 'node:path';
 
 import { startLocalServer } from '../../dev/localServer.js';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/postgres.js';
+import { waitUntil } from '../../dev/waitUntil.js';
 import { createSignedInUser } from './users.js';
 
 export { createHttpClient } from '../../dev/httpClient.js';
 export { SAMPLE_PASSWORD } from '../../dev/localServer.js';
-export { waitUntil } from '../../dev/waitUntil.js';
+export { waitUntil };
 
 export const generateEmail = prefix => `${prefix}-${randomBytes(4).toString('hex')}@example.org`;
 
@@ -56,6 +57,13 @@ export const startTestServer = async (environment = {}) => {
   return {
     ...server,
     createFacility,
+    /** Resolves once `count` queries are waiting for a lock. */
+    waitForBlockedQueries: count =>
+      waitUntil(async () => {
+        const filter = { datname: databaseName, waitEventType: 'Lock' };
+        const queries = server.db('pgStatActivity').where(filter);
+        return (await queries.whereNot('query', 'like', '%graphile_worker%')).length === count;
+      }),
     close: async () => {
       await server.close();
       await dropDatabase(databaseName);

@@ -2,12 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { acquireLock } from '../../../server/database/index.js';
-import {
-  generateEmail,
-  SAMPLE_PASSWORD,
-  startTestServer,
-  waitUntil,
-} from '../../support/server.js';
+import { generateEmail, SAMPLE_PASSWORD, startTestServer } from '../../support/server.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -105,21 +100,14 @@ test('accepting during a deactivation is refused, with no deadlock', async () =>
     name: 'Wen',
     password: SAMPLE_PASSWORD,
   };
-  const waitForBlockedQueries = count =>
-    waitUntil(async () => {
-      const rows = await server
-        .db('pgStatActivity')
-        .whereRaw("datname = current_database() and wait_event = 'advisory'");
-      return rows.length === count;
-    });
 
   // Holding the staff lock queues the two requests in this order.
   const requests = await server.db.transaction(async db => {
     await acquireLock({ db, facility: { id: admin.facilityId } }, 'users');
     const deactivation = admin.request('PATCH', `/users/${id}`, { active: false });
-    await waitForBlockedQueries(1);
+    await server.waitForBlockedQueries(1);
     const acceptance = server.anonymous.request('POST', '/auth/accept-invite', body);
-    await waitForBlockedQueries(2);
+    await server.waitForBlockedQueries(2);
     return [deactivation, acceptance];
   });
   assert.deepEqual(

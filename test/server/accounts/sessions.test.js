@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 
 import times from 'lodash/times.js';
 
+import { storePassword } from '../../../server/accounts/passwords.js';
 import { createHttpClient, SAMPLE_PASSWORD, startTestServer } from '../../support/server.js';
 import { openTestSocket } from '../../support/socket.js';
 
@@ -14,6 +15,18 @@ const { addUser } = await server.createFacility();
 const logIn = (email, password = SAMPLE_PASSWORD) =>
   anonymous.post('/auth/login', { email, password });
 const refreshTokens = ({ refreshToken }) => anonymous.post('/auth/refresh', { refreshToken });
+
+/** Commits `write(db)` after a sign-in has verified the password, and resolves to its status. */
+const logInDuringWrite = async (email, write) => {
+  const { response } = await server.db.transaction(async db => {
+    await write(db);
+    const body = { email, password: SAMPLE_PASSWORD };
+    const pending = { response: anonymous.request('POST', '/auth/login', body) };
+    await server.waitForBlockedQueries(1);
+    return pending;
+  });
+  return (await response).status;
+};
 
 test('sign-in ignores the case of the email and spaces around it', async () => {
   const nurse = await addUser('nurse');
@@ -84,6 +97,18 @@ test('a password reset replaces the password and signs out every phone', async (
   await assert.rejects(nurse.get('/facility'), { status: 401 });
   await assert.rejects(logIn(nurse.email), { status: 401 });
   assert.equal((await logIn(nurse.email, 'a new password')).user.id, nurse.id);
+});
+
+test('a sign-in that overlaps a password reset is refused', async () => {
+  const nurse = await addUser('nurse');
+  const resetPassword = db => storePassword({ db }, nurse, 'a new password');
+  assert.equal(await logInDuringWrite(nurse.email, resetPassword), 401);
+});
+
+test('a sign-in that overlaps a deactivation is refused', async () => {
+  const { id, email } = await addUser('nurse');
+  const deactivateUser = db => db('users').where({ id }).update({ active: false });
+  assert.equal(await logInDuringWrite(email, deactivateUser), 401);
 });
 
 test('a reset request does not reveal an unknown email', async () => {
