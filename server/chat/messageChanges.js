@@ -4,6 +4,14 @@ import { publishRoomEvent } from './members.js';
 import { toMessage } from './messageRecords.js';
 import { getMessage, getMessageRow } from './messages.js';
 
+// Keeps the count of unacknowledged messages from reading the room's whole history.
+const ADVANCE_ACKNOWLEDGED_SEQ = `
+  update chat_members as member set acknowledged_seq = coalesce(
+    (select min(seq) - 1 from list_unacknowledged_seqs(member) as seq),
+    (select last_seq from chat_rooms where id = :roomId)
+  )
+  where room_id = :roomId and user_id = :userId`;
+
 /** Reads a message under its room's lock, so that revisions commit in their order. */
 const lockMessage = async (context, id) => {
   const { roomId } = await getMessageRow(context, id);
@@ -48,6 +56,7 @@ export const acknowledgeMessage = async (context, id) => {
 
   const revision = await incrementRevision(context, roomId);
   await insertRecord(context, 'chatAcknowledgements', { messageId: id, userId: user.id, at: now });
+  await db.raw(ADVANCE_ACKNOWLEDGED_SEQ, { roomId, userId: user.id });
   await db('chatMessages').where({ id }).update({ revision });
   await publishRoomEvent(context, 'chat.acknowledged', roomId, { messageId: id, userId: user.id });
   return getMessage(context, id);

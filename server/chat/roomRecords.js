@@ -18,15 +18,7 @@ const MEMBER_STATE_COLUMNS = `
       order by seq limit ${MAX_UNREAD_COUNT}
     ) as unread_messages
   ) as unread,
-  (
-    select count(*) from chat_messages
-    where room_id = member.room_id and urgent and seq > joined_seq
-      and sender_id <> member.user_id and retracted_at is null
-      and (
-        select at from chat_acknowledgements
-        where message_id = chat_messages.id and user_id = member.user_id
-      ) is null
-  ) as unacknowledged`;
+  (select count(*) from list_unacknowledged_seqs(member)) as unacknowledged`;
 
 /** One row for each member of each room, with that member's counts and without `memberIds`. */
 export const queryMemberRooms = ({ db }) =>

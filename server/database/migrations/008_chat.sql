@@ -28,6 +28,8 @@ create table chat_members (
   -- Messages up to joined_seq count as neither unread nor read.
   joined_seq integer not null,
   read_seq integer not null default 0,
+  -- No urgent message up to acknowledged_seq is waiting for this member.
+  acknowledged_seq integer not null default 0,
   primary key (room_id, user_id),
   foreign key (facility_id, room_id) references chat_rooms (facility_id, id),
   foreign key (facility_id, user_id) references users (facility_id, id)
@@ -106,6 +108,19 @@ create table chat_acknowledgements (
 -- Deactivation keeps the membership rows, so that reactivation restores the person's rooms.
 create view chat_active_members as
 select * from chat_members where (select active from users where users.id = user_id);
+
+-- The sequence numbers of the urgent messages that `member` has yet to acknowledge.
+create function list_unacknowledged_seqs(member chat_members) returns setof integer
+language sql stable as $$
+  select seq from chat_messages
+  where room_id = member.room_id and urgent
+    and seq > greatest(member.joined_seq, member.acknowledged_seq)
+    and sender_id <> member.user_id and retracted_at is null
+    and (
+      select at from chat_acknowledgements
+      where message_id = chat_messages.id and user_id = member.user_id
+    ) is null
+$$;
 
 create view chat_room_records as
 select id, facility_id, kind, name, department_id, last_seq, revision,

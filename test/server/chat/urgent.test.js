@@ -72,6 +72,20 @@ test('a room counts an urgent message until the member acknowledges it', async (
   assert.equal((await offShiftNurse.get(`/chat-rooms/${room.id}`)).unacknowledged, 0);
 });
 
+test('acknowledging a later urgent message leaves an earlier one counted', async () => {
+  const { room, sender } = await sendUrgentMessage([offShiftNurse]);
+  const { id } = await sender.sendMessage({ body: 'Call the GP', urgent: true });
+  await offShiftNurse.post(`/chat-messages/${id}/acknowledge`);
+  assert.equal((await offShiftNurse.get(`/chat-rooms/${room.id}`)).unacknowledged, 1);
+});
+
+test('a room counts an urgent message sent after the last acknowledgement', async () => {
+  const { room, sender, path } = await sendUrgentMessage([offShiftNurse]);
+  await offShiftNurse.post(`${path}/acknowledge`);
+  await sender.sendMessage({ body: 'Call the GP', urgent: true });
+  assert.equal((await offShiftNurse.get(`/chat-rooms/${room.id}`)).unacknowledged, 1);
+});
+
 test("only another person's urgent message can be acknowledged", async () => {
   const { sender, path } = await sendUrgentMessage([offShiftNurse]);
   const { id } = await sender.sendMessage({ body: 'Not urgent' });
