@@ -9,6 +9,7 @@ const PERIOD_SETTINGS = ['payPeriod', 'payPeriodAnchor', 'timezone'];
 const listUncoveredUserIds = (context, { start, end }) => {
   const coveringTimesheets = queryTable(context, 'timesheets')
     .where('end', '>', start)
+    .where('start', '<', end)
     .whereRaw('user_id = time_entries.user_id and start <= clock_in and clock_in < "end"');
   return queryTable(context, 'timeEntries')
     .where('clockIn', '>=', start)

@@ -31,13 +31,17 @@ const replaceInterventions = async (context, carePlanId, stored, items) => {
   if (new Set(itemIds).size < itemIds.length) {
     throw new ApiError(422, 'invalid_input', 'interventions has two items with the same id');
   }
-  await queryTable(context, 'interventions').where({ carePlanId }).update({ removed: true });
+  await queryTable(context, 'interventions')
+    .where({ carePlanId, removed: false })
+    .whereNotIn('id', itemIds)
+    .update({ removed: true });
   for (const [position, { id, text, frequency }] of items.entries()) {
     const values = { carePlanId, text, frequency, position, removed: false };
-    if (stored.some(intervention => intervention.id === id)) {
-      await updateRecord(context, 'interventions', id, values);
-    } else {
+    const before = stored.find(intervention => intervention.id === id);
+    if (!before) {
       await insertRecord(context, 'interventions', { id, ...values, createdAt: context.now });
+    } else if (hasChanges(before, values)) {
+      await updateRecord(context, 'interventions', id, values);
     }
   }
   return listInterventions(context, carePlanId);

@@ -22,7 +22,7 @@ create table time_entries (
     tstzrange(clock_in, coalesce(clock_out, clock_in), case when clock_out is null then '[]' else '[)' end) with &&
   )
 );
-create index on time_entries (user_id, clock_in);
+create index on time_entries (user_id, clock_in) include (minutes);
 create index on time_entries (facility_id, clock_in, id);
 create index on time_entries (facility_id, clock_in, id) where clock_out is null or flags <> '{}';
 create index on time_entries (shift_id);
