@@ -27,9 +27,9 @@ const TRADE_WINDOW_MINUTES = 14 * 24 * 60;
 export const listCandidates = async (context, { shiftId, onlyUserId, ...fields }) => {
   assertShiftLength(fields);
   await getRecord(context, 'departments', fields.departmentId);
-  const workloads = await loadWorkloads(context, fields, onlyUserId && [onlyUserId]);
-  const ranked = rankCandidates(workloads, toSlot({ ...fields, id: shiftId }, context.facility));
-  return { items: ranked.filter(({ userId }) => workloads.get(userId).active) };
+  const userIds = onlyUserId && [onlyUserId];
+  const workloads = await loadWorkloads(context, fields, userIds, { activeOnly: true });
+  return { items: rankCandidates(workloads, toSlot({ ...fields, id: shiftId }, context.facility)) };
 };
 
 /** The department's members who could take the caller's shift, outright or in a trade. */
@@ -44,9 +44,10 @@ export const listSwapOptions = async (context, shiftId) => {
     .where({ departmentId: shift.departmentId })
     .pluck('user_id');
   const workloads = await loadWorkloads(context, { start, end }, [...memberIds, user.id]);
-  const requests = await queryPendingRequests(context);
+  const requests = await queryPendingRequests(context).select('shiftId', 'targetShiftId');
   const requestedIds = new Set(requests.flatMap(each => [each.shiftId, each.targetShiftId]));
   const memberShifts = await queryVisibleShifts(context)
+    .select('id', 'departmentId', 'assigneeId', 'role', 'start', 'end')
     .where({ status: 'assigned', draft: false })
     .whereIn('assigneeId', memberIds)
     .whereBetween('start', [start, end])

@@ -54,9 +54,13 @@ const loadCopyPlan = async (context, shiftFields) => {
   const span = getSpan(copies);
   const from = getLocalDate(span.start, facility.timezone);
   const to = getLocalDate(span.end, facility.timezone);
-  const shifts = await queryShiftsStarting(context, { from, to });
-  const userIds = uniq(compact(copies.map(copy => copy.assigneeId)));
-  const workloads = await loadWorkloads(context, span, userIds);
+  const listValues = field => uniq(compact(copies.map(copy => copy[field])));
+  // Only a shift of a copy's department or series can count as that copy.
+  const shifts = await queryShiftsStarting(context, { from, to }).whereRaw(
+    '(department_id = any(?) or coalesce(series_id, id) = any(?))',
+    [listValues('departmentId'), listValues('seriesId')]
+  );
+  const workloads = await loadWorkloads(context, span, listValues('assigneeId'));
   return planCopies({ copies, shifts, workloads, facility });
 };
 

@@ -2,7 +2,7 @@
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 
-import { addMinutes, getInstantRange, getLocalDate } from '../../domain/index.js';
+import { addDays, addMinutes, getInstantRange, getLocalDate } from '../../domain/index.js';
 import {
   createWorkloads,
   getCheckMarginDays,
@@ -49,7 +49,7 @@ const listAssignments = async ({ db }, shiftQuery) => {
       'start',
       'end',
       'role',
-      db.raw('json_agg(id) as ids, json_agg(assignee_id) as assignee_ids')
+      db.raw('array_agg(id) as ids, array_agg(assignee_id) as assignee_ids')
     );
   return groups.flatMap(({ start, end, role, ids, assigneeIds }) =>
     ids.map((id, index) => ({
@@ -63,28 +63,35 @@ const listAssignments = async ({ db }, shiftQuery) => {
   );
 };
 
-/** The workloads of `userIds`, or of everyone, complete enough to check shifts within `span`. */
-export const loadWorkloads = async (context, span, userIds = undefined) => {
+/**
+ * The workloads of `userIds`, or of everyone, complete enough to check shifts within `span`.
+ * `activeOnly` leaves out deactivated people.
+ */
+export const loadWorkloads = async (context, span, userIds = undefined, { activeOnly } = {}) => {
   const { facility } = context;
-  const marginMinutes = (getCheckMarginDays(facility) + 1) * 24 * 60;
-  const start = addMinutes(span.start, -marginMinutes);
-  const end = addMinutes(span.end, marginMinutes);
+  const firstDate = getLocalDate(span.start, facility.timezone);
+  const lastDate = getLocalDate(span.end, facility.timezone);
+  const from = addDays(firstDate, -getCheckMarginDays(facility));
+  const to = addDays(lastDate, getCheckMarginDays(facility));
+  const { start, end } = getInstantRange(from, to, facility.timezone);
   const whereUser = (builder, column) =>
     userIds && builder.whereRaw('?? = any(?)', [column, userIds]);
 
   const users = await queryTable(context, 'userRecords')
     .select('id', 'active', 'role', 'departmentIds', 'weeklyHours')
+    .where(activeOnly ? { active: true } : {})
     .modify(whereUser, 'id')
     .orderBy(['name', 'id']);
   const shifts = await listAssignments(
     context,
-    queryOverlappingShifts(context, { start, end }).modify(whereUser, 'assigneeId')
+    queryShiftsStarting(context, { from, to }).modify(whereUser, 'assigneeId')
   );
   const timeOff = await queryTable(context, 'timeOff')
-    .where('to', '>=', getLocalDate(span.start, facility.timezone))
-    .where('from', '<=', getLocalDate(span.end, facility.timezone))
+    .where('to', '>=', firstDate)
+    .where('from', '<=', lastDate)
     .modify(whereUser, 'userId');
   const sickReports = await queryTable(context, 'shiftRequests')
+    .select('requesterId', 'shiftSummary')
     .where({ sick: true })
     .whereIn('status', ['pending', 'approved'])
     .whereRaw("shift_summary ->> 'start' between ? and ?", [start, end])

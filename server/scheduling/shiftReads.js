@@ -1,4 +1,3 @@
-import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 
 import { createNotFoundError, getInstantRange, hasPermission } from '../../domain/index.js';
@@ -17,19 +16,19 @@ export const queryVisibleShifts = context => {
   const requestedIds = queryPendingRequests(context)
     .modify(whereParty, user.id)
     .select(db.raw('unnest(array[shift_id, target_shift_id])'));
-  return shifts
-    .where({ draft: false })
-    .where(visible =>
-      visible
-        .whereIn('departmentId', user.departmentIds)
-        .orWhere({ assigneeId: user.id })
-        .orWhere({ offered: true })
-        .orWhereIn('id', requestedIds)
-    );
+  return shifts.where({ draft: false }).where(visible =>
+    visible
+      .whereIn('departmentId', user.departmentIds)
+      .orWhere({ assigneeId: user.id })
+      .orWhere({ offered: true })
+      // With IN, PostgreSQL would use no index for any of these alternatives.
+      .orWhereRaw('id = any(array(?))', [requestedIds])
+  );
 };
 
 // `openReason` can be a colleague's absence.
-const redactShift = (context, shift) => (isManager(context) ? shift : omit(shift, 'openReason'));
+const redactShift = (context, shift) =>
+  isManager(context) ? shift : { ...shift, openReason: undefined };
 
 export const getVisibleShift = async (context, id) => {
   const shift = await queryVisibleShifts(context).where({ id }).first();

@@ -57,6 +57,8 @@ create index on shifts (facility_id, start);
 create index on shifts (department_id, start);
 create index on shifts (assignee_id, start);
 create index on shifts (batch_id) where draft;
+create index on shifts (facility_id, start) where status = 'open';
+create index on shifts (facility_id, start) where offered;
 
 create table shift_events (
   id uuid primary key default gen_random_uuid(),
@@ -136,3 +138,4 @@ create table schedule_notices (
   foreign key (facility_id, user_id) references users (facility_id, id)
 );
 create index on schedule_notices (user_id, created_at);
+create index on schedule_notices ((content -> 'shift' ->> 'id')) where kind = 'offer';

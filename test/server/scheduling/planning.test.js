@@ -47,6 +47,14 @@ test('a copy that was reassigned is not added again', async () => {
   assert.deepEqual([shifts, existingCount], [[], 1]);
 });
 
+test('a copy that was moved to another department is not added again', async () => {
+  const { admin, manager, ana, addShift, editShift } = await createRota(server);
+  const { id: departmentId } = await admin.post('/departments', { name: 'Cedar wing' });
+  await addShift(ana, '2027-10-25');
+  await editShift((await copyWeek(manager)).shifts[0], { departmentId });
+  assert.deepEqual((await copyWeek(manager)).shifts, []);
+});
+
 test('a copy that would overlap becomes an open shift with the reason', async () => {
   const { manager, ana, addShift } = await createRota(server);
   await addShift(ana, '2027-10-25');

@@ -136,6 +136,14 @@ test('candidates are ranked, with the reason against each', async () => {
   assert.deepEqual([items.at(-1).userId, items.at(-1).blocks], [ana.id, [{ code: 'overlap' }]]);
 });
 
+test('a deactivated person is not a candidate', async () => {
+  const { admin, ben, addShift } = await createRota(server);
+  const { departmentId, start, end, role } = await addShift(null, '2027-10-04');
+  await admin.patch(`/users/${ben.id}`, { active: false });
+  const query = new URLSearchParams({ departmentId, start, end, role, onlyUserId: ben.id });
+  assert.deepEqual((await admin.get(`/shift-candidates?${query}`)).items, []);
+});
+
 test('a new facility has Early, Late and Night', async () => {
   const { ana } = await createRota(server);
   const names = (await ana.get('/shift-types')).items.map(({ name }) => name);
