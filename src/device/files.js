@@ -14,6 +14,8 @@ import { downloadToPath } from './download.js';
 import { createParentDirectory, toAbsolutePath, toFileUri } from './paths.js';
 
 export const DEFAULT_MIME = 'application/octet-stream';
+// The bytes of a text file or an older Office file do not tell which app opens it.
+const GENERIC_MIMES = [DEFAULT_MIME, 'application/x-cfb'];
 
 // unlink rejects for a missing path.
 const removeIfPresent = absolutePath =>
@@ -73,8 +75,10 @@ export const files = {
   }),
 
   open: async ({ path, name, mime }) => {
+    // Without mimeType, Android takes the type from the extension, as iOS always does.
+    const mimeType = GENERIC_MIMES.includes(mime) ? undefined : mime;
     try {
-      await viewDocument({ uri: toFileUri(path), mimeType: mime, headerTitle: name });
+      await viewDocument({ uri: toFileUri(path), mimeType, headerTitle: name });
     } catch (error) {
       if (error.code !== errorCodes.UNABLE_TO_OPEN_FILE_TYPE) throw error;
       throw new ApiError(0, 'no_viewer', `No viewer is installed for ${mime}`);

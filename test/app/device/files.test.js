@@ -160,6 +160,14 @@ describe('open', () => {
     expect(viewDocument).toHaveBeenCalledWith({ uri, mimeType: PDF.mime, headerTitle: PDF.name });
   });
 
+  test.each([
+    ['rota.csv', 'application/octet-stream'],
+    ['letter.doc', 'application/x-cfb'],
+  ])('leaves the type of %s to its extension when mime is %s', async (name, mime) => {
+    await files.open({ path: name, name, mime });
+    expect(viewDocument.mock.lastCall[0].mimeType).toBeUndefined();
+  });
+
   test('rejects with no_viewer when no app handles the type', async () => {
     viewDocument.mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
     await expect(files.open(PDF)).rejects.toMatchObject({ status: 0, code: 'no_viewer' });
