@@ -6,7 +6,11 @@ import { useSelector } from 'react-redux';
 import { searchQuerySchema } from '../../../domain/chat/index.js';
 import { toQuote } from '../../actions/chat/index.js';
 import { SCREENS } from '../../routes.js';
-import { selectMatchingMessages, selectRoomsById } from '../../selectors/chat/index.js';
+import {
+  selectMatchingMessages,
+  selectRevisionTotal,
+  selectRoomsById,
+} from '../../selectors/chat/index.js';
 import { Banner, EmptyState, ListRow, LoadState, Page, SearchField } from '../../widgets/index.js';
 import { CardList } from './CardList.js';
 import { getExcerpt } from './excerpt.js';
@@ -23,10 +27,11 @@ export const MessageSearchPage = ({ navigation, route }) => {
   const { formatRoomName, formatSender, formatQuote, formatDateTime } = useChatFormats();
   const roomId = route.params?.roomId;
   const roomsById = useSelector(selectRoomsById);
+  const revision = useSelector(selectRevisionTotal);
   const [searchText, setSearchText] = useState('');
   const [query, setQuery] = useState('');
   const request = query === '' ? null : { path: '/chat-messages', query: { q: query, roomId } };
-  const { items, loadMore, loadState } = usePagedList(request);
+  const { items, loadMore, loadState } = usePagedList(request, revision);
   const recentMatches = useSelector(state =>
     loadState.error?.code === 'offline' ? selectMatchingMessages(state, query, roomId) : null
   );

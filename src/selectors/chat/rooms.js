@@ -35,6 +35,9 @@ export const selectUnacknowledgedCount = createSelector([selectRooms], rooms =>
   sumBy(rooms, 'unacknowledged')
 );
 
+/** Changes when a message in any room is retracted or acknowledged. */
+export const selectRevisionTotal = createSelector([selectRooms], rooms => sumBy(rooms, 'revision'));
+
 /** By user id: the `seq` up to which a member has read, and the `joinedSeq` at which they joined. */
 export const selectReadPositions = (state, roomId) =>
   state.chatRooms.readPositions[roomId] ?? NO_POSITIONS;

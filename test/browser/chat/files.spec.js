@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { MAX_FILE_BYTES } from '../../../domain/chat/index.js';
-import { readFixture } from '../../server/chat/support.js';
+import times from 'lodash/times.js';
+
+import { MAX_FILE_BYTES, MESSAGE_PAGE_SIZE } from '../../../domain/chat/index.js';
+import { readFixture, uploadFile } from '../../server/chat/support.js';
 import { checkScreen, expect, test } from '../support/fixtures.js';
 import {
   attachFiles,
@@ -12,6 +14,7 @@ import {
   listBubbleTexts,
   openRoomPhones,
   pickFiles,
+  postMessages,
   sendText,
 } from './steps.js';
 
@@ -120,4 +123,23 @@ test('a camera photo is previewed, and sent with its caption', async ({ server, 
   await expect
     .poll(listMessages)
     .toMatchObject([{ body: 'Frayed strap', attachment: { name: 'strap.jpg' } }]);
+});
+
+test("a retracted photo from before the phone's history leaves the room's files", async ({
+  server,
+  openPhone,
+}) => {
+  const { ines, room } = await createWard(server);
+  const { buffer, name } = await createPhoto('wound.jpg');
+  const { url } = await uploadFile(ines, buffer, { name });
+  const laterTexts = times(3 * MESSAGE_PAGE_SIZE, index => `Entry ${index}`);
+  await postMessages(ines, room, [{ kind: 'file', mediaUrl: url }, ...laterTexts]);
+  const [phone] = await openRoomPhones(openPhone, [ines]);
+  await phone.tap('Members and files');
+  await phone.tap('Files', 'tab');
+  await phone.expectText(name);
+
+  const [message] = (await ines.get(`/chat-rooms/${room.id}/files`)).items;
+  await ines.post(`/chat-messages/${message.id}/retract`);
+  await phone.expectText('No files yet');
 });

@@ -58,6 +58,20 @@ test('a long history pages as it scrolls, and search reaches any part of it', as
   await checkScreen(phone, 'chat-search');
 });
 
+test('a retracted message leaves the search results', async ({ server, openPhone }) => {
+  const { ines, wen, room, listMessages } = await createWard(server);
+  await postMessages(ines, room, ['Insulin given in room 4', 'Insulin given in room 5']);
+  const phone = await openPhone(wen);
+  await phone.openTab('Chats');
+  await phone.tap('Search messages');
+  await phone.getByRole('searchbox', 'Search messages').fill('insulin');
+  await phone.expectText('Insulin given in room 4');
+
+  const [mistake] = await listMessages();
+  await ines.post(`/chat-messages/${mistake.id}/retract`);
+  await expect(phone.getByText('Insulin given in room 4')).toHaveCount(0);
+});
+
 test('messages missed with the room open start at an unread line, and sending goes to the end', async ({
   server,
   openPhone,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { openAttachment } from '../../../actions/chat/index.js';
-import { selectMessages } from '../../../selectors/chat/index.js';
+import { selectMessages, selectRoom } from '../../../selectors/chat/index.js';
 import { Banner, EmptyState, ListRow, LoadState } from '../../../widgets/index.js';
 import { CardList } from '../CardList.js';
 import { FilePreview, isPhoto } from '../messages/FilePreview.js';
@@ -20,8 +20,9 @@ export const RoomFiles = ({ roomId }) => {
   const recentFiles = useSelector(state => selectMessages(state, roomId))
     .filter(({ kind, retractedAt }) => kind === 'file' && !retractedAt)
     .reverse();
+  const revision = useSelector(state => selectRoom(state, roomId)?.revision);
   const request = { path: `/chat-rooms/${roomId}/files` };
-  const { items, loadMore, loadState } = usePagedList(request, recentFiles.length);
+  const { items, loadMore, loadState } = usePagedList(request, `${recentFiles.length} ${revision}`);
   const isPartial = Boolean(loadState.error) && recentFiles.length > 0;
   const messages = isPartial ? recentFiles : items;
   const viewedMessage = messages.find(({ id }) => id === viewedId);
