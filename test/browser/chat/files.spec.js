@@ -143,3 +143,22 @@ test("a retracted photo from before the phone's history leaves the room's files"
   await ines.post(`/chat-messages/${message.id}/retract`);
   await phone.expectText('No files yet');
 });
+
+test('an urgent reply with a photo and a long caption keeps Send above the keyboard', async ({
+  server,
+  openPhone,
+}) => {
+  const { ines, wen, room } = await createWard(server);
+  await postMessages(wen, room, ['How is the strap?']);
+  const [phone] = await openRoomPhones(openPhone, [ines]);
+  await getBubble(phone, 'How is the strap?').click();
+  await phone.tap('Reply');
+  await phone.tap('Attach or mark urgent');
+  await phone.tap('Urgent');
+  await pickFiles(phone, 'Take a photo', [await createPhoto('strap.jpg')]);
+  await phone.fill('Caption', 'It is frayed near the buckle. '.repeat(10));
+
+  // The area that a keyboard leaves on a small phone.
+  await phone.page.setViewportSize({ width: 360, height: 340 });
+  await expect(phone.getByRole('button', 'Send')).toBeInViewport({ ratio: 1 });
+});

@@ -1,20 +1,17 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { changeDraft, finishRecording, sendDraft } from '../../../actions/chat/index.js';
+import { finishRecording, sendDraft } from '../../../actions/chat/index.js';
 import { COLORS, SPACING } from '../../../globalStyles/index.js';
 import { selectDraft, selectRecording } from '../../../selectors/chat/index.js';
-import { Column, IconAction, Row, Tag, Text } from '../../../widgets/index.js';
-import { Quote } from '../messages/Quote.js';
-import { DraftFiles } from './DraftFiles.js';
+import { Column } from '../../../widgets/index.js';
+import { DraftOptions } from './DraftOptions.js';
 import { TextBar } from './TextBar.js';
 import { RecordingBar, VoiceDraftBar } from './VoiceBars.js';
 
 /** Writes, records and attaches into a room's draft, and sends it. */
 export const Composer = memo(({ roomId, onSent }) => {
-  const { t } = useTranslation();
   const dispatch = useDispatch();
   const draft = useSelector(state => selectDraft(state, roomId));
   const isRecording = useSelector(state => selectRecording(state)?.roomId === roomId);
@@ -32,32 +29,7 @@ export const Composer = memo(({ roomId, onSent }) => {
   };
   return (
     <Column gap="sm" style={styles.composer}>
-      {draft.replyTo && (
-        <Row gap="none" style={styles.option}>
-          <Quote quote={draft.replyTo} style={styles.grow} />
-          <IconAction
-            icon="x"
-            size={20}
-            label={t('chat.cancelReply')}
-            onPress={() => dispatch(changeDraft(roomId, { replyTo: null }))}
-          />
-        </Row>
-      )}
-      {draft.urgent && (
-        <Row style={styles.option}>
-          <Tag tone="danger" label={t('chat.urgent')} />
-          <Text variant="caption" style={styles.grow}>
-            {t('chat.urgentHint')}
-          </Text>
-          <IconAction
-            icon="x"
-            size={20}
-            label={t('chat.cancelUrgent')}
-            onPress={() => dispatch(changeDraft(roomId, { urgent: false }))}
-          />
-        </Row>
-      )}
-      {draft.files.length > 0 && <DraftFiles roomId={roomId} files={draft.files} />}
+      <DraftOptions roomId={roomId} draft={draft} />
       {renderBar()}
     </Column>
   );
@@ -65,6 +37,7 @@ export const Composer = memo(({ roomId, onSent }) => {
 
 const styles = StyleSheet.create({
   composer: {
+    flexShrink: 1,
     paddingVertical: SPACING.sm,
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.md,
@@ -72,6 +45,4 @@ const styles = StyleSheet.create({
     borderColor: COLORS.line,
     backgroundColor: COLORS.card,
   },
-  option: { paddingLeft: SPACING.sm },
-  grow: { flex: 1 },
 });
