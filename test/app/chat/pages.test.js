@@ -76,6 +76,15 @@ test('an upload that the server cannot store shows why it is pending', async () 
   expect(screen.getByText(/^The server cannot store files/)).toBeOnTheScreen();
 });
 
+test("a room's row previews an unread message rather than an older refused file", async () => {
+  phone.api.upload.mockRejectedValue(new ApiError(422, 'media_unsupported', 'Unknown codec'));
+  await phone.sendFile();
+  await runTimers();
+  chat.post({ body: 'Fall in room 4' });
+  await openChats();
+  expect(screen.getByText('Ana: Fall in room 4')).toBeOnTheScreen();
+});
+
 describe('discarding a pending message', () => {
   const pressCancel = async () => {
     await openRoom();

@@ -24,9 +24,10 @@ const usePreview = (room, pendingMessages) => {
   const { text, voice, files } = useSelector(state => selectDraft(state, room.id));
   const ownId = useSelector(selectUserId);
   const draftText = text.trim() || (voice ? t('chat.voiceNote') : files[0]?.name);
-  const message = pendingMessages.at(-1) ?? room.lastMessage;
+  const hasUnread = room.unread > 0;
+  const message = hasUnread ? room.lastMessage : (pendingMessages.at(-1) ?? room.lastMessage);
 
-  if (draftText && room.unread === 0) return t('chat.draftPreview', { text: draftText });
+  if (draftText && !hasUnread) return t('chat.draftPreview', { text: draftText });
   if (!message) return t('chat.noMessages');
   const summary = formatQuote(toQuote(message));
   const isSenderInTitle = room.kind === 'direct' && message.senderId !== ownId;
