@@ -17,9 +17,17 @@ export const splitWords = text =>
 /** Equal for texts that differ only in letter case, accents, spaces or punctuation. */
 export const toMatchKey = text => splitWords(text).join('') || text;
 
+const toMatchKeys = synonyms => synonyms.split(',').map(toMatchKey);
+
+/** Takes comma-separated synonyms. Returns a function that tells whether a text is one of them. */
+export const createSynonymPredicate = synonyms => {
+  const keys = toMatchKeys(synonyms);
+  return text => keys.includes(toMatchKey(text));
+};
+
 /** Takes comma-separated synonyms by name. Returns a function from a text to its name. */
 export const createSynonymLookup = synonymsByName => {
-  const keysByName = mapValues(synonymsByName, synonyms => synonyms.split(',').map(toMatchKey));
+  const keysByName = mapValues(synonymsByName, toMatchKeys);
   return text => {
     const key = toMatchKey(text);
     return findKey(keysByName, keys => keys.includes(key));

@@ -3,10 +3,11 @@ import maxBy from 'lodash/maxBy.js';
 import size from 'lodash/size.js';
 
 import { ApiError } from '../../index.js';
-import { createSynonymLookup, getCell, hasValue } from './cells.js';
+import { createSynonymLookup, createSynonymPredicate, getCell, hasValue } from './cells.js';
 
 /** The header is searched for in this many rows, to allow for titles above it. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
+export const PERSON_FIELDS = ['name', 'firstName', 'lastName', 'email', 'role', 'department'];
 
 const findHeadingField = createSynonymLookup({
   name: 'name, full name, staff, staff name, staff member, employee, employee name, team member, person, assignee, nombre, nombre completo, nombre y apellidos, empleado',
@@ -27,7 +28,7 @@ const findHeadingField = createSynonymLookup({
   shift: 'shift, shift type, shift code, time, times, turno, horario',
 });
 
-const findRowLabel = createSynonymLookup({ total: 'total, totals, grand total, totales' });
+const isTotalLabel = createSynonymPredicate('total, totals, grand total, totales');
 
 /** The field that a column heading names. A remark in brackets is ignored. */
 export const findField = heading => findHeadingField(heading.replace(/\(.*\)/, ''));
@@ -63,16 +64,15 @@ export const assertColumn = (isPresent, column) => {
 /** False for an empty row, a row of totals and a repeated header. */
 export const isDataRow = cells => {
   const texts = cells.filter(hasValue).map(cell => cell.text);
-  return texts.length > 0 && !findRowLabel(texts[0]) && !texts.every(findField);
+  return texts.length > 0 && !isTotalLabel(texts[0]) && !texts.every(findField);
 };
 
 /** A row's cells by field, with separate first and last names joined as `name`. */
 export const readFields = (cells, columns) => {
   const { firstName, lastName, ...fields } = mapValues(columns, column => getCell(cells, column));
   // In Spanish, "Nombre" beside "Apellidos" is the first name.
-  const nameCells = (
-    lastName ? [firstName ?? fields.name, lastName] : [fields.name ?? firstName]
-  ).filter(Boolean);
+  const firstCell = lastName ? (firstName ?? fields.name) : (fields.name ?? firstName);
+  const nameCells = [firstCell, lastName].filter(Boolean);
   const text = nameCells
     .filter(hasValue)
     .map(cell => cell.text)

@@ -8,18 +8,24 @@ export const isClearCheck = ({ blocks, warnings }) => blocks.length + warnings.l
 
 export const canTakeSlot = (workload, slot) => isClearCheck(checkAssignment(workload, slot));
 
-/** Gives each slot in turn to the least busy person who can take it. Returns the unfilled slots. */
-export const assignGreedily = slots =>
-  slots.filter(slot => {
-    const rankWorkload = workload => {
-      const check = checkAssignment(workload, slot);
-      if (!isClearCheck(check)) return undefined;
-      return check.weekMinutes / workload.limitMinutes + Number(workload.role !== slot.role);
-    };
-    const workload = minBy(slot.group.candidates, rankWorkload);
-    if (workload) addSlot(workload, slot);
-    return !workload;
+/** The least busy candidate who can take `slot`, preferring one of its own role. */
+const findLeastBusy = slot =>
+  minBy(slot.group.candidates, workload => {
+    const check = checkAssignment(workload, slot);
+    if (!isClearCheck(check)) return undefined;
+    return check.weekMinutes / workload.limitMinutes + Number(workload.role !== slot.role);
   });
+
+/** Gives each slot in turn to the least busy person who can take it. Returns the unfilled slots. */
+export const assignGreedily = slots => {
+  const unfilled = [];
+  for (const slot of slots) {
+    const workload = findLeastBusy(slot);
+    if (workload) addSlot(workload, slot);
+    else unfilled.push(slot);
+  }
+  return unfilled;
+};
 
 // A nurse never leaves a nurse's shift for a care shift, and gaps are not gathered in one group.
 const canDisplace = (workload, slot, other) =>

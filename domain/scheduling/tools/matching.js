@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize.js';
 
 import { ROLES } from '../../index.js';
-import { createSynonymLookup, splitWords, toMatchKey } from './cells.js';
+import { createSynonymLookup, hasValue, splitWords, toMatchKey } from './cells.js';
 import { ANSWERS } from './schemas.js';
 
 export const findRole = createSynonymLookup({
@@ -55,6 +55,11 @@ export const createNameMatcher = records => {
   });
 };
 
+const suggestAnswer = (candidateIds, extraOptions) => {
+  if (candidateIds.length === 0 && extraOptions.includes(ANSWERS.CREATE)) return ANSWERS.CREATE;
+  return candidateIds.length === 1 ? candidateIds[0] : undefined;
+};
+
 /**
  * Returns `resolveId(cell)`: the id of the record that the cell names, or else the answer to a
  * question of `kind`. That answer is a record's id, one of `extraOptions`, or null.
@@ -66,17 +71,16 @@ export const createIdResolver = (review, kind, records, extraOptions = []) => {
     const { record, candidates } = matchName(cell.text);
     if (record) return record.id;
     const candidateIds = candidates.map(candidate => candidate.id);
-    const suggestions =
-      candidateIds.length > 0
-        ? candidateIds
-        : extraOptions.filter(option => option === ANSWERS.CREATE);
     return review.askQuestion(kind, cell, {
       options: [...candidateIds, ...extraOptions, ANSWERS.SKIP],
       otherOptions: allIds,
-      suggestion: suggestions.length === 1 ? suggestions[0] : undefined,
+      suggestion: suggestAnswer(candidateIds, extraOptions),
     });
   };
 };
 
-export const askForRole = (review, cell) =>
-  review.askQuestion('role', cell, { options: [...ROLES, ANSWERS.SKIP] });
+/** Asks which role a row's `role` cell means. Rows that give none share one question. */
+export const askForRole = (review, { role, name }) => {
+  const cell = hasValue(role) ? role : { ...(role ?? name), text: '' };
+  return review.askQuestion('role', cell, { options: [...ROLES, ANSWERS.SKIP] });
+};

@@ -1,19 +1,19 @@
-import { createSynonymLookup, hasValue } from './cells.js';
+import { createSynonymPredicate, hasValue } from './cells.js';
 import { readDates } from './dates.js';
 import { askForRole, createIdResolver, createNameMatcher, findRole } from './matching.js';
 import { reportErrorValues } from './review.js';
 import { ANSWERS } from './schemas.js';
 import { createTimesReader } from './shiftCodes.js';
 
-const findPlaceholder = createSynonymLookup({
-  open: 'open, open shift, open shifts, unassigned, vacant, turnos libres, sin asignar, vacante',
-});
+const isOpenShiftLabel = createSynonymPredicate(
+  'open, open shift, open shifts, unassigned, vacant, turnos libres, sin asignar, vacante'
+);
 
 /** Returns `isAssigneeName(text)`: whether `text` could mean one of `users`, or open shifts. */
 export const createAssigneePredicate = users => {
   const matchName = createNameMatcher(users);
   return text =>
-    text.includes('@') || Boolean(findPlaceholder(text)) || matchName(text).candidates.length > 0;
+    text.includes('@') || isOpenShiftLabel(text) || matchName(text).candidates.length > 0;
 };
 
 const createAssigneeResolver = (users, { isGrid, review }) => {
@@ -36,7 +36,7 @@ const createAssigneeResolver = (users, { isGrid, review }) => {
     if (hasValue(email)) return resolveByEmail(name, email);
     // An empty name is an open shift in a list, but in a grid it is often a merged cell.
     if (!name.text) return isGrid ? review.reportProblem('missing_name', name) : ANSWERS.OPEN;
-    if (findPlaceholder(name.text)) return ANSWERS.OPEN;
+    if (isOpenShiftLabel(name.text)) return ANSWERS.OPEN;
     return idsByEmail.get(name.text.toLowerCase()) ?? resolveId(name);
   };
 };
@@ -55,9 +55,9 @@ export const resolveEntries = (
   const resolveDepartment = createIdResolver(review, 'department', departments);
   const rolesById = new Map(users.map(({ id, role }) => [id, role]));
 
-  const resolveRole = ({ role, name }, assigneeId) => {
-    if (hasValue(role)) return findRole(role.text) ?? askForRole(review, role);
-    return rolesById.get(assigneeId) ?? askForRole(review, { ...(role ?? name), text: '' });
+  const resolveRole = (entry, assigneeId) => {
+    const role = hasValue(entry.role) ? findRole(entry.role.text) : rolesById.get(assigneeId);
+    return role ?? askForRole(review, entry);
   };
 
   return entries.flatMap(entry => {

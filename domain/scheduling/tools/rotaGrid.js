@@ -1,7 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 import pick from 'lodash/pick.js';
 import range from 'lodash/range.js';
-import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
 import { getCell, hasErrorValue, hasValue } from './cells.js';
@@ -13,11 +12,11 @@ import {
   isDataRow,
   listUnusedHeadings,
   mapColumns,
+  PERSON_FIELDS,
   readFields,
 } from './columns.js';
 import { isDateLike } from './dateParts.js';
 
-const PERSON_FIELDS = ['name', 'firstName', 'lastName', 'email', 'role', 'department'];
 const DAYS_PER_WEEK = 7;
 const WEEKDAY_INITIALS_PATTERN = /MTWTF|LM[MX]JV/i;
 // A title has at most two dates side by side.
@@ -53,10 +52,13 @@ const listDayColumns = (cells, knownColumns = []) => {
 
 /** Joins a heading of two rows, such as "Mon" above "4 Oct". */
 const mergeDateCells = (upper, lower) => {
-  const isComplementary = upper && hasDigit(upper) !== hasDigit(lower);
-  const [weekday, date] = isComplementary ? sortBy([upper, lower], hasDigit) : [];
-  const joined = date && { ...date, text: `${weekday.text} ${date.text}`.trim() };
-  return [joined, lower, upper].find(cell => cell && isDateLike(cell.text)) ?? lower;
+  if (!upper) return lower;
+  if (hasDigit(upper) !== hasDigit(lower)) {
+    const [weekday, date] = hasDigit(lower) ? [upper, lower] : [lower, upper];
+    const text = `${weekday.text} ${date.text}`.trim();
+    if (isDateLike(text)) return { ...date, text };
+  }
+  return isDateLike(upper.text) && !isDateLike(lower.text) ? upper : lower;
 };
 
 /** A row of dates or weekdays. A person's row can hold numbers too, but it has their name. */

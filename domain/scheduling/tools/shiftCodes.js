@@ -1,13 +1,12 @@
 import { MAX_SHIFT_MINUTES } from '../index.js';
-import { createSynonymLookup, hasValue } from './cells.js';
+import { createSynonymPredicate, hasValue } from './cells.js';
 import { createIdResolver } from './matching.js';
 import { ANSWERS } from './schemas.js';
 import { isTimeLike, listTimeReadings, splitTimeRange } from './times.js';
 
-const findAbsence = createSynonymLookup({
-  off: 'off, day off, rest, rest day, libre, descanso',
-  leave: 'al, annual leave, leave, holiday, vacation, time off, sick, vacaciones, permiso, baja',
-});
+const isAbsence = createSynonymPredicate(
+  'off, day off, rest, rest day, libre, descanso, al, annual leave, leave, holiday, vacation, time off, sick, vacaciones, permiso, baja'
+);
 
 const readTimeRange = (cell, [startText, endText], review) => {
   const options = listTimeReadings(startText, endText, MAX_SHIFT_MINUTES).map(
@@ -23,6 +22,25 @@ const readTimeRange = (cell, [startText, endText], review) => {
   return [{ startTime, endTime, isTyped: true, cell: rangeCell }];
 };
 
+const reportInvalidTimes = (cells, review) => {
+  for (const cell of cells) review.reportProblem(cell.text ? 'invalid_time' : 'missing_time', cell);
+  return [];
+};
+
+const readTimeCells = (start, end, review) => {
+  if (isAbsence(start.text)) return [];
+  const invalidCells = [start, end].filter(cell => !isTimeLike(cell.text));
+  if (invalidCells.length > 0) return reportInvalidTimes(invalidCells, review);
+  return readTimeRange(start, [start.text, end.text], review);
+};
+
+const toTypeTimes = ({ startTime, endTime }, cell) => ({
+  startTime,
+  endTime,
+  isTyped: false,
+  cell,
+});
+
 /**
  * Returns `readTimes(entry)`: the `{ startTime, endTime, isTyped, cell }` of each of the entry's
  * shifts. A day off has none, and a cell such as "E/L" has two.
@@ -35,13 +53,13 @@ export const createTimesReader = (shiftTypes, review) => {
 
   const readShiftCell = cell => {
     const namedType = findNamedType(cell.text);
-    if (!namedType && findAbsence(cell.text)) return [];
-    const range = !namedType && splitTimeRange(cell.text);
+    if (namedType) return [toTypeTimes(namedType, cell)];
+    if (isAbsence(cell.text)) return [];
+    const range = splitTimeRange(cell.text);
     if (range) return readTimeRange(cell, range, review);
-    const typeId = namedType?.id ?? resolveTypeId(cell);
-    return shiftTypes
-      .filter(({ id }) => id === typeId)
-      .map(({ startTime, endTime }) => ({ startTime, endTime, isTyped: false, cell }));
+    const typeId = resolveTypeId(cell);
+    const type = shiftTypes.find(({ id }) => id === typeId);
+    return type ? [toTypeTimes(type, cell)] : [];
   };
 
   const splitShiftCell = cell => {
@@ -52,14 +70,8 @@ export const createTimesReader = (shiftTypes, review) => {
   };
 
   return ({ shift, start, end }) => {
-    const hasTimes = Boolean(start && end) && [start, end].some(hasValue);
-    if (!hasTimes && hasValue(shift)) return splitShiftCell(shift).flatMap(readShiftCell);
-    if (hasTimes && findAbsence(start.text)) return [];
-    const invalidCells = (hasTimes ? [start, end] : [shift ?? start]).filter(
-      cell => !isTimeLike(cell.text)
-    );
-    for (const cell of invalidCells)
-      review.reportProblem(cell.text ? 'invalid_time' : 'missing_time', cell);
-    return invalidCells.length > 0 ? [] : readTimeRange(start, [start.text, end.text], review);
+    if (start && end && [start, end].some(hasValue)) return readTimeCells(start, end, review);
+    if (hasValue(shift)) return splitShiftCell(shift).flatMap(readShiftCell);
+    return reportInvalidTimes([shift ?? start], review);
   };
 };

@@ -15,6 +15,7 @@ import {
   isDataRow,
   listUnusedHeadings,
   mapColumns,
+  PERSON_FIELDS,
   readFields,
 } from './columns.js';
 import { assertWithinLimit, IMPORT_LIMITS } from './limits.js';
@@ -22,16 +23,7 @@ import { askForRole, createIdResolver, createNameMatcher, findRole } from './mat
 import { createReview, reportErrorValues } from './review.js';
 import { ANSWERS } from './schemas.js';
 
-const STAFF_FIELDS = [
-  'name',
-  'firstName',
-  'lastName',
-  'email',
-  'role',
-  'department',
-  'phone',
-  'weeklyHours',
-];
+const STAFF_FIELDS = [...PERSON_FIELDS, 'phone', 'weeklyHours'];
 
 const parseHours = text => {
   const numberText = text.normalize('NFKC').replace(/\s*(h|hrs?|hours|horas)$/i, '');
@@ -59,12 +51,11 @@ const readValues = (cells, review) => {
 };
 
 const resolveRole = (cells, user, review) => {
-  if (!hasValue(cells.role))
-    return user?.role ?? askForRole(review, { ...(cells.role ?? cells.name), text: '' });
+  if (!hasValue(cells.role)) return user?.role ?? askForRole(review, cells);
   const role = findRole(cells.role.text);
   // "Administrator" is also an office job title, so a file never grants that role unasked.
   const isCertain = role && (role !== 'admin' || user?.role === 'admin');
-  return isCertain ? role : askForRole(review, cells.role);
+  return isCertain ? role : askForRole(review, cells);
 };
 
 /** Returns `resolveDepartments(cell)`: a list of `{ id, name }`, without an id for a new one. */

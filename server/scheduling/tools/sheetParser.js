@@ -47,11 +47,13 @@ const formatDateValue = value => {
   return `${String(hours).padStart(2, '0')}${instant.slice(13, 16)}`;
 };
 
-const toCellText = value =>
-  (value instanceof Date && Number.isFinite(value.getTime())
+const formatValue = value =>
+  value instanceof Date && Number.isFinite(value.getTime())
     ? formatDateValue(value)
-    : String(value ?? '')
-  )
+    : String(value ?? '');
+
+const toCellText = value =>
+  formatValue(value)
     .normalize()
     .slice(0, IMPORT_LIMITS.cellLength)
     .toWellFormed()

@@ -26,15 +26,13 @@ const describePreview = ({ counts, problems, questions }, t) => {
     .filter(outcome => outcome === 'added' || counts[outcome] > 0)
     .map(outcome => t(`import.count.${outcome}`, { count: counts[outcome] }))
     .join(', ');
-  return problems.length > 0
-    ? { tone: 'caution', title, message: t('import.problemsLeftOut', { count: problems.length }) }
-    : {
-        tone: 'good',
-        title,
-        message: t(
-          counts.added + counts.updated > 0 ? 'rotaTools.notSavedYet' : 'import.noChanges'
-        ),
-      };
+  if (problems.length > 0) {
+    const message = t('import.problemsLeftOut', { count: problems.length });
+    return { tone: 'caution', title, message };
+  }
+  const hasChanges = counts.added + counts.updated > 0;
+  const message = t(hasChanges ? 'rotaTools.notSavedYet' : 'import.noChanges');
+  return { tone: 'good', title, message };
 };
 
 export const ImportPreview = ({ preview, itemsLabel, ItemsTable, onAnswer }) => {
