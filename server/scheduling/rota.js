@@ -7,6 +7,7 @@ import {
   createWorkloads,
   getCheckMarginDays,
   MAX_SHIFT_MINUTES,
+  toSlot,
 } from '../../domain/scheduling/index.js';
 import { acquireLock, queryTable } from '../database/index.js';
 
@@ -41,26 +42,23 @@ export const getSpan = shifts => ({
 });
 
 // Aggregated in SQL: thousands of shifts share a few dozen times, and the driver's cost is per row.
-const listAssignments = async ({ db }, shiftQuery) => {
+const addAssignedSlots = async ({ db, facility }, workloads, shiftQuery) => {
   const groups = await shiftQuery
     .where({ status: 'assigned' })
     .groupBy('start', 'end', 'role')
+    .orderBy('start')
     .select(
       'start',
       'end',
       'role',
       db.raw('array_agg(id) as ids, array_agg(assignee_id) as assignee_ids')
     );
-  return groups.flatMap(({ start, end, role, ids, assigneeIds }) =>
-    ids.map((id, index) => ({
-      id,
-      start,
-      end,
-      role,
-      status: 'assigned',
-      assigneeId: assigneeIds[index],
-    }))
-  );
+  for (const group of groups) {
+    const slot = toSlot(group, facility);
+    group.assigneeIds.forEach((userId, index) => {
+      workloads.get(userId)?.slots.push({ ...slot, id: group.ids[index] });
+    });
+  }
 };
 
 /**
@@ -82,10 +80,6 @@ export const loadWorkloads = async (context, span, userIds = undefined, { active
     .where(activeOnly ? { active: true } : {})
     .modify(whereUser, 'id')
     .orderBy(['name', 'id']);
-  const shifts = await listAssignments(
-    context,
-    queryShiftsStarting(context, { from, to }).modify(whereUser, 'assigneeId')
-  );
   const timeOff = await queryTable(context, 'timeOff')
     .where('to', '>=', firstDate)
     .where('from', '<=', lastDate)
@@ -96,7 +90,10 @@ export const loadWorkloads = async (context, span, userIds = undefined, { active
     .whereIn('status', ['pending', 'approved'])
     .whereRaw("shift_summary ->> 'start' between ? and ?", [start, end])
     .modify(whereUser, 'requesterId');
-  return createWorkloads({ facility, users, shifts, timeOff, sickReports });
+  const workloads = createWorkloads({ facility, users, shifts: [], timeOff, sickReports });
+  const shifts = queryShiftsStarting(context, { from, to }).modify(whereUser, 'assigneeId');
+  await addAssignedSlots(context, workloads, shifts);
+  return workloads;
 };
 
 /** The ids of shifts whose assignee has reported sick and that nobody has covered yet. */
