@@ -70,6 +70,7 @@ create index on timesheets (user_id, "end");
 create index on timesheets (facility_id, "end");
 create index on timesheets (facility_id, period_end);
 create index on timesheets (facility_id, status) where status <> 'approved';
+create index on timesheets (facility_id, start, id) where status = 'approved';
 
 create view timesheet_records as
 select timesheets.*, totals.*
