@@ -25,7 +25,9 @@ const usePreview = (room, pendingMessages) => {
   const ownId = useSelector(selectUserId);
   const draftText = text.trim() || (voice ? t('chat.voiceNote') : files[0]?.name);
   const hasUnread = room.unread > 0;
-  const message = hasUnread ? room.lastMessage : (pendingMessages.at(-1) ?? room.lastMessage);
+  // A refused message stays until its author acts, so it gives way to unread ones.
+  const previewedItems = pendingMessages.filter(item => !(item.error && hasUnread));
+  const message = previewedItems.at(-1) ?? room.lastMessage;
 
   if (draftText && !hasUnread) return t('chat.draftPreview', { text: draftText });
   if (!message) return t('chat.noMessages');
