@@ -5,15 +5,26 @@ import { reportErrorValues } from './review.js';
 import { ANSWERS } from './schemas.js';
 import { createTimesReader } from './shiftCodes.js';
 
+const WEEK_LABEL_PATTERN = /^(week|wk|w\/[bce]|semana)(\b|\d)/i;
+
 const isOpenShiftLabel = createSynonymPredicate(
   'open, open shift, open shifts, unassigned, vacant, turnos libres, sin asignar, vacante'
 );
 
-/** Returns `isAssigneeName(text)`: whether `text` could mean one of `users`, or open shifts. */
-export const createAssigneePredicate = users => {
+/**
+ * Returns `isShiftRow(nameCell)`, for a grid row that holds a few dates. It asks unless the name
+ * could mean one of `users`, open shifts or a week.
+ */
+export const createShiftRowPredicate = (users, review) => {
   const matchName = createNameMatcher(users);
-  return text =>
-    text.includes('@') || isOpenShiftLabel(text) || matchName(text).candidates.length > 0;
+  return nameCell => {
+    const { text } = nameCell;
+    if (text.includes('@') || isOpenShiftLabel(text)) return true;
+    if (matchName(text).candidates.length > 0) return true;
+    if (WEEK_LABEL_PATTERN.test(text)) return false;
+    const options = [ANSWERS.DATES, ANSWERS.SHIFTS];
+    return review.askQuestion('rowKind', nameCell, { options }) === ANSWERS.SHIFTS;
+  };
 };
 
 const createAssigneeResolver = (users, { isGrid, review }) => {

@@ -62,7 +62,7 @@ const mergeDateCells = (upper, lower) => {
 };
 
 /** A row of dates or weekdays. A person's row can hold numbers too, but it has their name. */
-const isHeadingRow = (dayCells, nameCell, isAssigneeName) => {
+const isHeadingRow = (dayCells, nameCell, isShiftRow) => {
   const texts = dayCells.filter(hasValue).map(cell => cell.text);
   const hasName = hasValue(nameCell) && !findField(nameCell.text);
   // Otherwise the rows below broken date formulas would take the previous table's dates.
@@ -72,8 +72,10 @@ const isHeadingRow = (dayCells, nameCell, isAssigneeName) => {
   );
   const dateCount = new Set(dateTexts).size;
   if (dateCount >= DAYS_PER_WEEK || WEEKDAY_INITIALS_PATTERN.test(texts.join(''))) return true;
+  if (dateCount <= texts.length / 2) return false;
   // Excel stores a typed "7-3" as 7 March, so an assignee's row can hold a few dates.
-  return dateCount > texts.length / 2 && !(hasName && isAssigneeName(nameCell.text));
+  const mayHoldShifts = hasName && dayCells.some(hasDigit);
+  return !mayHoldShifts || !isShiftRow(nameCell);
 };
 
 /** Without a name heading, the names are in the most varied column left of the dates. */
@@ -88,7 +90,7 @@ const findPersonColumns = (cellRows, headerRow, firstDayColumn) => {
 };
 
 /** Reads names down and dates across. A later row of dates starts another table. */
-export const readGrid = (cellRows, header, isAssigneeName) => {
+export const readGrid = (cellRows, header, isShiftRow) => {
   let headingRow = header[0].row;
   let dayColumns = listDayColumns(header);
   const columns = findPersonColumns(cellRows, headingRow, dayColumns[0]);
@@ -101,7 +103,7 @@ export const readGrid = (cellRows, header, isAssigneeName) => {
   for (const cells of cellRows.slice(headingRow).filter(isDataRow)) {
     const fields = readFields(cells, columns);
     const dayCells = dayColumns.map(column => getCell(cells, column));
-    if (isHeadingRow(dayCells, fields.name, isAssigneeName)) {
+    if (isHeadingRow(dayCells, fields.name, isShiftRow)) {
       const upperCells = headingRow === cells[0].row - 1 ? dateRows.pop() : [];
       const findUpperCell = column => upperCells.find(cell => cell.column === column);
       headingRow = cells[0].row;

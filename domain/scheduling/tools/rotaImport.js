@@ -15,13 +15,13 @@ import {
 } from '../index.js';
 import { assertWithinLimit, IMPORT_LIMITS } from './limits.js';
 import { createReview } from './review.js';
-import { createAssigneePredicate, resolveEntries } from './rotaEntries.js';
+import { createShiftRowPredicate, resolveEntries } from './rotaEntries.js';
 import { readRotaLayout } from './rotaLayouts.js';
 
 /** Reads the file's `shifts`, by date and time. planRotaImport takes the result. */
 export const readRota = ({ rows, answers, departmentId }, records) => {
   const review = createReview(answers);
-  const layout = readRotaLayout(rows, createAssigneePredicate(records.users));
+  const layout = readRotaLayout(rows, createShiftRowPredicate(records.users, review));
   assertWithinLimit('too_many_shifts', layout.entries.length, IMPORT_LIMITS.shiftCount);
   const shifts = sortBy(resolveEntries(layout, { ...records, departmentId, review }), [
     'date',

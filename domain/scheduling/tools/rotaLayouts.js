@@ -55,7 +55,7 @@ const readList = (cellRows, header) => {
 };
 
 /** Reads a list with one row a shift, or a grid with names down and dates across. */
-export const readRotaLayout = (rows, isAssigneeName) => {
+export const readRotaLayout = (rows, isShiftRow) => {
   const cellRows = toCellRows(rows);
   const header = findHeader(cellRows);
   const { date, day, start, end, shift } = mapColumns(header);
@@ -64,5 +64,5 @@ export const readRotaLayout = (rows, isAssigneeName) => {
   const gridHeader = isList ? null : findGridHeader(cellRows);
   // Dates below a "Date" heading belong to a list that lacks its time columns.
   const isGrid = gridHeader && !(date && isDateLike(gridHeader[date - 1]?.text ?? ''));
-  return isGrid ? readGrid(cellRows, gridHeader, isAssigneeName) : readList(cellRows, header);
+  return isGrid ? readGrid(cellRows, gridHeader, isShiftRow) : readList(cellRows, header);
 };

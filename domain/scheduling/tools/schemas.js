@@ -2,7 +2,13 @@ import { BOOLEAN, DATE, defineArray, defineObject, defineText, ID, VERSION } fro
 import { IMPORT_LIMITS, MAX_FILL_SHIFTS } from './limits.js';
 
 /** Answers to an import's questions, other than a record's id or a value. */
-export const ANSWERS = { SKIP: 'skip', OPEN: 'open', CREATE: 'create' };
+export const ANSWERS = {
+  SKIP: 'skip',
+  OPEN: 'open',
+  CREATE: 'create',
+  DATES: 'dates',
+  SHIFTS: 'shifts',
+};
 
 const ROWS = defineArray(
   defineArray(defineText(IMPORT_LIMITS.cellLength, 0), IMPORT_LIMITS.columnCount),

@@ -173,6 +173,26 @@ for (const name of ['Wen Zhao', 'Wen', 'wen@example.org', 'Open']) {
   });
 }
 
+const UNKNOWN_ROW_LINES = ['Name|2027-10-04', 'Agency|2027-03-07 00:00', 'Inés Duarte|E'];
+
+test('a row with an unknown name and a few dates is asked about', () => {
+  const { questions } = planImport(UNKNOWN_ROW_LINES);
+  assert.deepEqual(
+    questions.map(({ key, options }) => [key, options]),
+    [['rowKind:agency', ['dates', 'shifts']]]
+  );
+});
+
+for (const [answer, expectedDate] of [
+  ['shifts', '2027-10-04'],
+  ['dates', '2027-03-07'],
+]) {
+  test(`the answer "${answer}" for that row puts the next row on ${expectedDate}`, () => {
+    const { shifts } = planImport(UNKNOWN_ROW_LINES, { 'rowKind:agency': answer });
+    assert.deepEqual(shifts, [`ines ${expectedDate} 07:00 15:00`]);
+  });
+}
+
 test('a date in place of a shift is asked about', () => {
   const { questions } = planImport(['Name|2027-10-04', 'Wen Zhao|2027-03-07 00:00']);
   assert.deepEqual(
