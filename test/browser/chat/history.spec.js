@@ -25,6 +25,21 @@ test('a room opens at the unread line, and only what was seen is marked read', a
   await expect.poll(getUnreadCount).toBe(0);
 });
 
+test('the notice of an urgent message does not cover the unread line', async ({
+  server,
+  openPhone,
+}) => {
+  const { ines, wen, room } = await createWard(server);
+  await postMessages(wen, room, ['Read 1', 'Read 2', 'Read 3']);
+  await postMessages(ines, room, [...createNumberedTexts(30), { body: 'Fall', urgent: true }]);
+  const [phone] = await openRoomPhones(openPhone, [wen]);
+
+  const notice = await phone.getByRole('button', /acknowledge/).boundingBox();
+  const unreadLine = await phone.getByText('New messages').boundingBox();
+  expect(unreadLine.y).toBeGreaterThanOrEqual(notice.y + notice.height);
+  await checkScreen(phone, 'chat-urgent-notice');
+});
+
 test('a long history pages as it scrolls, and search reaches any part of it', async ({
   server,
   openPhone,

@@ -14,6 +14,8 @@ import { useOlderMessages } from './useOlderMessages.js';
 
 const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 const DRAW_DISTANCE = 200;
+// Leaves room above the anchored message, which UrgentNotice would otherwise cover.
+const ANCHOR_POSITION = { viewOffset: -76 };
 const VIEWABILITY = { minimumViewTime: 200 };
 
 const getRowKey = row => row.key;
@@ -84,6 +86,7 @@ export const MessageList = ({ ref, room, messages, anchor, handlers }) => {
         getItemType={getRowType}
         drawDistance={DRAW_DISTANCE}
         initialScrollIndex={initialIndex >= 0 ? initialIndex : undefined}
+        initialScrollIndexParams={initialIndex >= 0 ? ANCHOR_POSITION : undefined}
         maintainVisibleContentPosition={SCROLL_BEHAVIOR}
         ListHeaderComponent={header}
         onStartReached={loadOlder}
