@@ -19,8 +19,8 @@ const selectOwnOutboxItems = createSelector(
   (items, accountId) => items.filter(item => item.accountId === accountId)
 );
 
-export const selectHasRefusedMessage = state =>
-  selectOwnOutboxItems(state).some(item => item.error);
+export const selectRefusedMessageCount = state =>
+  selectOwnOutboxItems(state).filter(item => item.error).length;
 
 /** The signed-in person's outbox items for a room that its history does not show yet. */
 export const selectPendingMessages = createSelector(

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useFormats } from '../../hooks/index.js';
 import { syncRequested } from '../../reducers/index.js';
-import { selectHasRefusedMessage } from '../../selectors/chat/index.js';
+import { selectRefusedMessageCount } from '../../selectors/chat/index.js';
 import {
   selectHasUnreadableState,
   selectIsOffline,
@@ -26,12 +26,13 @@ export const SyncSheet = ({ onClose }) => {
   const status = useSelector(selectSyncStatus);
   const isOffline = useSelector(selectIsOffline);
   const hasUnreadableState = useSelector(selectHasUnreadableState);
-  const hasRefusedMessage = useSelector(selectHasRefusedMessage);
+  const refusedMessageCount = useSelector(selectRefusedMessageCount);
   const lastSyncedAt = useSelector(selectLastSyncedAt);
   const items = useSelector(selectOwnQueueItems);
   const ownCount = useSelector(selectOwnUnsentCount);
   const othersCount = useSelector(selectUnsentWork).length - ownCount;
-  const messageCount = ownCount - items.filter(item => item.status !== 'conflict').length;
+  const unsentItemCount = items.filter(item => item.status !== 'conflict').length;
+  const waitingMessageCount = ownCount - unsentItemCount - refusedMessageCount;
 
   return (
     <Sheet
@@ -47,7 +48,7 @@ export const SyncSheet = ({ onClose }) => {
       }
     >
       {hasUnreadableState && <Banner tone="danger" message={t('errors.storage_unreadable')} />}
-      {hasRefusedMessage && <Banner tone="danger" message={t('chat.refusedNotice')} />}
+      {refusedMessageCount > 0 && <Banner tone="danger" message={t('chat.refusedNotice')} />}
       {isOffline && (
         <Banner
           tone="caution"
@@ -64,11 +65,11 @@ export const SyncSheet = ({ onClose }) => {
       {items.map(item => (
         <QueueItemCard key={item.id} item={item} />
       ))}
-      {messageCount > 0 && (
+      {waitingMessageCount > 0 && (
         <Banner
           tone="neutral"
           icon="message-square"
-          message={t('sync.unsentMessages', { count: messageCount })}
+          message={t('sync.unsentMessages', { count: waitingMessageCount })}
         />
       )}
       {othersCount > 0 && (

@@ -85,6 +85,15 @@ test("a room's row previews an unread message rather than an older refused file"
   expect(screen.getByText('Ana: Fall in room 4')).toBeOnTheScreen();
 });
 
+test('the sync sheet does not count a refused message as waiting', async () => {
+  phone.api.upload.mockRejectedValue(new ApiError(422, 'media_unsupported', 'Unknown codec'));
+  await phone.sendFile();
+  await openChats();
+  await pressElement(screen.getByLabelText(/^Sync:/));
+  expect(screen.getByText(/^A message was not sent/)).toBeOnTheScreen();
+  expect(screen.queryByText(/waiting to be sent/)).toBeNull();
+});
+
 describe('discarding a pending message', () => {
   const pressCancel = async () => {
     await openRoom();
