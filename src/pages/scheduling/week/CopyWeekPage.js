@@ -39,8 +39,8 @@ export const CopyWeekPage = ({ navigation, route }) => {
     <Page
       title={t('scheduling.copyWeek')}
       subtitle={joinDetails(
-        getDepartmentName(departmentId),
-        t('scheduling.copyInto', { week: formatWeek(weekStart) })
+        t('scheduling.copyInto', { week: formatWeek(weekStart) }),
+        getDepartmentName(departmentId)
       )}
       footer={
         count > 0 && (

@@ -9,11 +9,15 @@ import { GRID_FONT_SCALE } from './GridChip.js';
 import { GridCell } from './GridCell.js';
 
 export const MIN_ROW_HEIGHT = 56;
+export const COMPACT_NAME_WIDTH = { min: 52, preferred: 66, max: 120 };
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: GRID_FONT_SCALE };
 
 const getHoursColor = ({ minutes, limitMinutes }) =>
   minutes > limitMinutes ? 'danger' : 'softText';
+
+const getCompactNameStyle = nameWidth =>
+  nameWidth < COMPACT_NAME_WIDTH.preferred ? styles.compactDetail : styles.compactName;
 
 const WideName = ({ row, grid: { t, formats } }) => (
   <Row>
@@ -32,12 +36,12 @@ const WideName = ({ row, grid: { t, formats } }) => (
   </Row>
 );
 
-const CompactName = ({ row, needsSurname, grid: { t, formats, canManage } }) => {
+const CompactName = ({ row, needsSurname, grid: { t, formats, canManage, nameWidth } }) => {
   const [firstName, ...otherNames] = row.user.name.split(' ');
   const [hours, limit] = [row.minutes, row.limitMinutes].map(formats.formatHours);
   return (
     <>
-      <Text variant="strong" style={styles.compactName} {...LINE_PROPS}>
+      <Text variant="strong" style={getCompactNameStyle(nameWidth)} {...LINE_PROPS}>
         {row.isCurrentUser ? t('common.you') : firstName}
       </Text>
       {needsSurname && !row.isCurrentUser && (
@@ -60,7 +64,11 @@ const PlainGridRow = ({ row, grid, needsSurname, isStriped }) => {
         {row.user ? (
           <Name row={row} grid={grid} needsSurname={needsSurname} />
         ) : (
-          <Text variant="strong" style={!grid.isWide && styles.compactName} {...LINE_PROPS}>
+          <Text
+            variant="strong"
+            style={!grid.isWide && getCompactNameStyle(grid.nameWidth)}
+            {...LINE_PROPS}
+          >
             {grid.t('scheduling.view.open')}
           </Text>
         )}
@@ -78,7 +86,7 @@ export const GridRow = memo(PlainGridRow, isEqual);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: MIN_ROW_HEIGHT },
   striped: { backgroundColor: COLORS.ground },
-  name: { justifyContent: 'center', paddingLeft: 6 },
+  name: { justifyContent: 'center', paddingLeft: 5 },
   wideName: { paddingLeft: SPACING.md },
   compactName: { fontSize: 14, lineHeight: 18 },
   compactDetail: { fontSize: 12, lineHeight: 16 },

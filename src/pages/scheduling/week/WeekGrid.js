@@ -14,14 +14,13 @@ import { filterBySearch, joinDetails } from '../../../utilities/index.js';
 import { Card, IconAction, Row, SearchField, Text } from '../../../widgets/index.js';
 import { useShiftFormats } from '../useShiftFormats.js';
 import { CoverRow } from './CoverRow.js';
-import { GridRow, MIN_ROW_HEIGHT } from './GridRow.js';
+import { COMPACT_NAME_WIDTH, GridRow, MIN_ROW_HEIGHT } from './GridRow.js';
 import { NoStaff } from './NoStaff.js';
 
 const MAX_ROWS_WITHOUT_SEARCH = 10;
 // The page's header, controls and tab bar, and the grid's own header.
 const NON_LIST_HEIGHT = 280;
 const WIDE_NAME_WIDTH = 224;
-const COMPACT_NAME_WIDTH = { min: 52, preferred: 66, max: 120 };
 
 // On a narrow phone the grid takes the page's margins, so that seven touch targets still fit.
 const getCompactLayout = windowWidth => {
