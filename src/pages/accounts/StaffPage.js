@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { SCREENS } from '../../routes.js';
 import { selectDepartments, selectUsers } from '../../selectors/index.js';
-import { filterBySearch } from '../../utilities/index.js';
+import { filterBySearch, joinDetails } from '../../utilities/index.js';
 import { Button, NoMatches, Page, Row, SearchField, Table, Tag } from '../../widgets/index.js';
 
 const renderStatus = (user, t) => {
@@ -21,10 +21,10 @@ export const StaffPage = ({ navigation }) => {
   const [searchText, setSearchText] = useState('');
 
   const describeUser = ({ role, departmentIds }) =>
-    [
+    joinDetails(
       t(`roles.${role}`),
-      ...departments.filter(({ id }) => departmentIds.includes(id)).map(({ name }) => name),
-    ].join(' · ');
+      ...departments.filter(({ id }) => departmentIds.includes(id)).map(({ name }) => name)
+    );
 
   const matches = filterBySearch(
     users,

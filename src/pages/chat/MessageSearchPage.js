@@ -11,6 +11,7 @@ import {
   selectRevisionTotal,
   selectRoomsById,
 } from '../../selectors/chat/index.js';
+import { joinDetails } from '../../utilities/index.js';
 import { Banner, EmptyState, ListRow, LoadState, Page, SearchField } from '../../widgets/index.js';
 import { CardList } from './CardList.js';
 import { getExcerpt } from './excerpt.js';
@@ -51,13 +52,13 @@ export const MessageSearchPage = ({ navigation, route }) => {
     <ListRow
       index={index}
       title={getExcerpt(formatQuote(toQuote(message)), query)}
-      subtitle={uniq([
-        formatSender(message.senderId),
-        !roomId && formatRoomName(roomsById[message.roomId]),
-        formatDateTime(message.sentAt),
-      ])
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails(
+        ...uniq([
+          formatSender(message.senderId),
+          !roomId && formatRoomName(roomsById[message.roomId]),
+          formatDateTime(message.sentAt),
+        ])
+      )}
       onPress={() => openResult(message)}
     />
   );

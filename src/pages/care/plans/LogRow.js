@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { getLogStatus } from '../../../../domain/care/index.js';
 import { useFormats, useRecord } from '../../../hooks/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Column, Row, Text } from '../../../widgets/index.js';
 import { InterventionTags } from './InterventionTags.js';
 
@@ -16,7 +17,7 @@ export const LogRow = ({ log, title = log.interventionText }) => {
     <Row align="flex-start" style={styles.row}>
       <Column grow gap="none">
         <Text variant="strong">{title}</Text>
-        <Text variant="caption">{[formatDateTime(log.at), author?.name].join(' · ')}</Text>
+        <Text variant="caption">{joinDetails(formatDateTime(log.at), author?.name)}</Text>
         {Boolean(log.note) && <Text>{log.note}</Text>}
         {log.flags.map(flag => (
           <Text key={flag} variant="caption" color="caution">

@@ -9,6 +9,7 @@ import { useFormats } from '../../../hooks/index.js';
 import { selectRoom } from '../../../selectors/chat/index.js';
 import { selectDepartmentsById, selectNow, selectUsersById } from '../../../selectors/index.js';
 import { selectActiveShifts } from '../../../selectors/scheduling/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import {
   EmptyState,
   ListRow,
@@ -60,7 +61,7 @@ export const OpenShiftSheet = ({ roomId, onClose }) => {
     <ListRow
       index={index}
       title={`${formatInstantDate(shift.start)} · ${formatTimeRange(shift.start, shift.end)}`}
-      subtitle={[t(`roles.${shift.role}`), departmentsById[shift.departmentId]?.name].join(' · ')}
+      subtitle={joinDetails(t(`roles.${shift.role}`), departmentsById[shift.departmentId]?.name)}
       onPress={() => postShift(shift)}
     />
   );

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { openAttachment } from '../../../actions/chat/index.js';
 import { selectMessages, selectRoom } from '../../../selectors/chat/index.js';
+import { joinDetails } from '../../../utilities/index.js';
 import { Banner, EmptyState, ListRow, LoadState } from '../../../widgets/index.js';
 import { CardList } from '../CardList.js';
 import { FilePreview, isPhoto } from '../messages/FilePreview.js';
@@ -32,11 +33,11 @@ export const RoomFiles = ({ roomId }) => {
       index={index}
       leading={<FilePreview message={message} />}
       title={message.attachment.name}
-      subtitle={[
+      subtitle={joinDetails(
         formatFileDetail(message),
         formatSender(message.senderId),
-        formatInstantDate(message.sentAt, 'dayMonth'),
-      ].join(' · ')}
+        formatInstantDate(message.sentAt, 'dayMonth')
+      )}
       chevron={false}
       onPress={() =>
         isPhoto(message) ? setViewedId(message.id) : dispatch(openAttachment(message))
