@@ -16,10 +16,10 @@ import { getRecord } from '../database/index.js';
 import { queueSchedulingMails } from './mails.js';
 import { createNotices, deleteOfferNotices } from './notices.js';
 import { queryPendingRequests } from './requestOutcomes.js';
-import { loadWorkloads } from './rota.js';
 import { getVisibleShift, queryVisibleShifts } from './shiftReads.js';
 import { getLockedShift } from './shifts.js';
 import { saveShifts } from './shiftWrites.js';
+import { loadCandidateWorkloads, loadWorkloads } from './workloads.js';
 
 const TRADE_WINDOW_MINUTES = 14 * 24 * 60;
 
@@ -27,9 +27,9 @@ const TRADE_WINDOW_MINUTES = 14 * 24 * 60;
 export const listCandidates = async (context, { shiftId, onlyUserId, ...fields }) => {
   assertShiftLength(fields);
   await getRecord(context, 'departments', fields.departmentId);
-  const userIds = onlyUserId && [onlyUserId];
-  const workloads = await loadWorkloads(context, fields, userIds, { activeOnly: true });
-  return { items: rankCandidates(workloads, toSlot({ ...fields, id: shiftId }, context.facility)) };
+  const shift = { ...fields, id: shiftId };
+  const workloads = await loadCandidateWorkloads(context, shift, onlyUserId && [onlyUserId]);
+  return { items: rankCandidates(workloads, toSlot(shift, context.facility)) };
 };
 
 /** The department's members who could take the caller's shift, outright or in a trade. */
@@ -82,7 +82,7 @@ export const offerShift = async (context, id, { version }) => {
   const after = { assigneeId: null, offered: true };
   const [shift] = await saveShifts(context, 'offer', [{ before, after }]);
 
-  const workloads = await loadWorkloads(context, shift);
+  const workloads = await loadCandidateWorkloads(context, shift);
   const notices = rankCandidates(workloads, toSlot(shift, context.facility))
     .filter(candidate => isAvailable(candidate) && candidate.userId !== before.assigneeId)
     .filter(({ userId }) => canFillRole(workloads.get(userId).role, shift.role))

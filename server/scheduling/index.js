@@ -10,12 +10,12 @@ export { saveDraftBatch } from './planning.js';
 export {
   getSpan,
   listOnShiftUserIds,
-  loadWorkloads,
   lockRota,
   queryOverlappingShifts,
   queryShiftsStarting,
 } from './rota.js';
 export { loadChecks, saveShifts } from './shiftWrites.js';
+export { loadWorkloads } from './workloads.js';
 
 const defineTypeConflict = (field, description = field) => ({
   status: 409,

@@ -20,15 +20,10 @@ import {
   planMissingShifts,
 } from '../../domain/scheduling/index.js';
 import { getRecord, queryTable } from '../database/index.js';
-import {
-  getSpan,
-  loadWorkloads,
-  lockRota,
-  queryOverlappingShifts,
-  queryShiftsStarting,
-} from './rota.js';
+import { getSpan, lockRota, queryOverlappingShifts, queryShiftsStarting } from './rota.js';
 import { getLockedShift } from './shifts.js';
 import { saveShifts } from './shiftWrites.js';
+import { loadWorkloads } from './workloads.js';
 
 const MAX_SHORTFALL_DAYS = 62;
 

@@ -6,7 +6,8 @@ import { getShiftDates, listCoverEffects, reviewPeople } from '../../domain/sche
 import { loadApprovalChanges } from './decisions.js';
 import { loadCoverPlan } from './planning.js';
 import { getVisibleRequest } from './requestReads.js';
-import { getSpan, listSickShiftIds, loadWorkloads } from './rota.js';
+import { getSpan, listSickShiftIds } from './rota.js';
+import { loadWorkloads } from './workloads.js';
 
 /** What approving a pending request would do to its shifts, its people and cover. */
 export const reviewRequest = async (context, id) => {

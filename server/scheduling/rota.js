@@ -2,13 +2,8 @@
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
 
-import { addDays, addMinutes, getInstantRange, getLocalDate } from '../../domain/index.js';
-import {
-  createWorkloads,
-  getCheckMarginDays,
-  MAX_SHIFT_MINUTES,
-  toSlot,
-} from '../../domain/scheduling/index.js';
+import { addMinutes, getInstantRange } from '../../domain/index.js';
+import { MAX_SHIFT_MINUTES } from '../../domain/scheduling/index.js';
 import { acquireLock, queryTable } from '../database/index.js';
 
 /** Serializes the facility's scheduling writes. Take it before reading what a write depends on. */
@@ -40,61 +35,6 @@ export const getSpan = shifts => ({
   start: min(shifts.map(shift => shift.start)),
   end: max(shifts.map(shift => shift.end)),
 });
-
-// Aggregated in SQL: thousands of shifts share a few dozen times, and the driver's cost is per row.
-const addAssignedSlots = async ({ db, facility }, workloads, shiftQuery) => {
-  const groups = await shiftQuery
-    .where({ status: 'assigned' })
-    .groupBy('start', 'end', 'role')
-    .orderBy('start')
-    .select(
-      'start',
-      'end',
-      'role',
-      db.raw('array_agg(id) as ids, array_agg(assignee_id) as assignee_ids')
-    );
-  for (const group of groups) {
-    const slot = toSlot(group, facility);
-    group.assigneeIds.forEach((userId, index) => {
-      workloads.get(userId)?.slots.push({ ...slot, id: group.ids[index] });
-    });
-  }
-};
-
-/**
- * The workloads of `userIds`, or of everyone, complete enough to check shifts within `span`.
- * `activeOnly` leaves out deactivated people.
- */
-export const loadWorkloads = async (context, span, userIds = undefined, { activeOnly } = {}) => {
-  const { facility } = context;
-  const firstDate = getLocalDate(span.start, facility.timezone);
-  const lastDate = getLocalDate(span.end, facility.timezone);
-  const from = addDays(firstDate, -getCheckMarginDays(facility));
-  const to = addDays(lastDate, getCheckMarginDays(facility));
-  const { start, end } = getInstantRange(from, to, facility.timezone);
-  const whereUser = (builder, column) =>
-    userIds && builder.whereRaw('?? = any(?)', [column, userIds]);
-
-  const users = await queryTable(context, 'userRecords')
-    .select('id', 'active', 'role', 'departmentIds', 'weeklyHours')
-    .where(activeOnly ? { active: true } : {})
-    .modify(whereUser, 'id')
-    .orderBy(['name', 'id']);
-  const timeOff = await queryTable(context, 'timeOff')
-    .where('to', '>=', firstDate)
-    .where('from', '<=', lastDate)
-    .modify(whereUser, 'userId');
-  const sickReports = await queryTable(context, 'shiftRequests')
-    .select('requesterId', 'shiftSummary')
-    .where({ sick: true })
-    .whereIn('status', ['pending', 'approved'])
-    .whereRaw("shift_summary ->> 'start' between ? and ?", [start, end])
-    .modify(whereUser, 'requesterId');
-  const workloads = createWorkloads({ facility, users, shifts: [], timeOff, sickReports });
-  const shifts = queryShiftsStarting(context, { from, to }).modify(whereUser, 'assigneeId');
-  await addAssignedSlots(context, workloads, shifts);
-  return workloads;
-};
 
 /** The ids of shifts whose assignee has reported sick and that nobody has covered yet. */
 export const listSickShiftIds = context =>

@@ -10,7 +10,8 @@ import { assertNoBlocks, assertShiftLength, checkChanges } from '../../domain/sc
 import { publishChange } from '../live/index.js';
 import { notifyRotaChanges } from './notices.js';
 import { closeRequestsForChanges } from './requestOutcomes.js';
-import { getSpan, loadWorkloads, lockRota } from './rota.js';
+import { getSpan, lockRota } from './rota.js';
+import { loadWorkloads } from './workloads.js';
 
 const PLAN_FIELDS = ['departmentId', 'assigneeId', 'start', 'end', 'role', 'status'];
 const HISTORY_FIELDS = [...PLAN_FIELDS, 'draft', 'offered'];

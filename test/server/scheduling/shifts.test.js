@@ -136,6 +136,14 @@ test('candidates are ranked, with the reason against each', async () => {
   assert.deepEqual([items.at(-1).userId, items.at(-1).blocks], [ana.id, [{ code: 'overlap' }]]);
 });
 
+test('a shift does not block its own assignee as a candidate', async () => {
+  const { manager, ana, addShift } = await createRota(server);
+  const shift = await addShift(ana, '2027-10-04');
+  const query = new URLSearchParams({ ...shift, shiftId: shift.id, onlyUserId: ana.id });
+  const [{ blocks, weekMinutes }] = (await manager.get(`/shift-candidates?${query}`)).items;
+  assert.deepEqual([blocks, weekMinutes], [[], 480]);
+});
+
 test('a deactivated person is not a candidate', async () => {
   const { admin, ben, addShift } = await createRota(server);
   const { departmentId, start, end, role } = await addShift(null, '2027-10-04');
