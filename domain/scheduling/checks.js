@@ -98,9 +98,9 @@ export const assertNoBlocks = ({ blocks }, shift) => {
   throw new ApiError(status, code, message, { assigneeId: shift.assigneeId, start: shift.start });
 };
 
-/** Whether a person can be asked to take the checked shift: neither blocked nor sick. */
+/** Whether a person can be asked to take the checked shift: not blocked, sick or excused from it. */
 export const isAvailable = ({ blocks, warnings }) =>
-  blocks.length === 0 && !warnings.some(({ code }) => code === 'reported_sick');
+  blocks.length === 0 && !warnings.some(({ code }) => ['reported_sick', 'dropped'].includes(code));
 
 /** Whether each assignee of two `shifts` is available for the other's once their own is gone. */
 export const canTradeShifts = (workloads, shifts, facility) =>

@@ -46,22 +46,32 @@ export const removeSlot = ({ slots }, slotId) => {
   if (index >= 0) slots.splice(index, 1);
 };
 
-// `code` is the block or warning that an absence gives. Sickness holds for its shift's dates.
-const listAbsences = ({ timeOff, sickReports }, { timezone }) =>
-  [
-    ...timeOff.map(entry => ({
-      ...entry,
-      code: entry.status === 'approved' ? 'time_off' : 'time_off_pending',
-    })),
-    ...sickReports.map(({ requesterId, shiftSummary }) => ({
-      ...getShiftDates(shiftSummary, timezone),
-      userId: requesterId,
-      code: 'reported_sick',
-    })),
-  ].map(({ userId, from, to, code }) => {
-    const { start, end } = getInstantRange(from, to, timezone);
-    return { userId, code, startMs: Date.parse(start), endMs: Date.parse(end) };
-  });
+const toAbsence = (userId, code, { start, end }) => ({
+  userId,
+  code,
+  startMs: Date.parse(start),
+  endMs: Date.parse(end),
+});
+
+// `code` is the block or warning that an absence gives. Sickness holds for its shift's dates, and
+// another drop only for its shift's times.
+const listAbsences = ({ timeOff, drops }, { timezone }) => {
+  const getWholeDays = ({ from, to }) => getInstantRange(from, to, timezone);
+  const sickReports = drops.filter(
+    ({ sick, status }) => sick && ['pending', 'approved'].includes(status)
+  );
+  const approvedDrops = drops.filter(({ sick, status }) => !sick && status === 'approved');
+  return [
+    ...timeOff.map(entry => {
+      const code = entry.status === 'approved' ? 'time_off' : 'time_off_pending';
+      return toAbsence(entry.userId, code, getWholeDays(entry));
+    }),
+    ...sickReports.map(({ requesterId, shiftSummary }) =>
+      toAbsence(requesterId, 'reported_sick', getWholeDays(getShiftDates(shiftSummary, timezone)))
+    ),
+    ...approvedDrops.map(drop => toAbsence(drop.requesterId, 'dropped', drop.shiftSummary)),
+  ];
+};
 
 const createEmptyWorkload = (user, facility) => ({
   userId: user.id,
@@ -77,11 +87,12 @@ const createEmptyWorkload = (user, facility) => ({
 
 /**
  * A Map from user id to that person's workload, which is plain data. `shifts` should span every
- * department and include drafts. `timeOff` and `sickReports` hold the pending and approved ones.
+ * department and include drafts. `timeOff` holds what is pending or approved, and `drops` the
+ * requests of type drop, which include sickness reports.
  */
-export const createWorkloads = ({ facility, users, shifts, timeOff, sickReports = [] }) => {
+export const createWorkloads = ({ facility, users, shifts, timeOff, drops = [] }) => {
   const workloads = new Map(users.map(user => [user.id, createEmptyWorkload(user, facility)]));
-  for (const absence of listAbsences({ timeOff, sickReports }, facility)) {
+  for (const absence of listAbsences({ timeOff, drops }, facility)) {
     workloads.get(absence.userId)?.absences.push(absence);
   }
 

@@ -27,13 +27,12 @@ const loadEmptyWorkloads = async (context, span, userIds, userFilter = {}) => {
     .where('to', '>=', getLocalDate(span.start, facility.timezone))
     .where('from', '<=', getLocalDate(span.end, facility.timezone))
     .modify(whereUser, 'userId', userIds);
-  const sickReports = await queryTable(context, 'shiftRequests')
-    .select('requesterId', 'shiftSummary')
-    .where({ sick: true })
-    .whereIn('status', ['pending', 'approved'])
+  const drops = await queryTable(context, 'shiftRequests')
+    .select('requesterId', 'shiftSummary', 'sick', 'status')
+    .where({ type: 'drop' })
     .whereRaw("shift_summary ->> 'start' between ? and ?", [start, end])
     .modify(whereUser, 'requesterId', userIds);
-  return createWorkloads({ facility, users, shifts: [], timeOff, sickReports });
+  return createWorkloads({ facility, users, shifts: [], timeOff, drops });
 };
 
 // Aggregated in SQL: thousands of shifts share a few dozen times, and the driver's cost is per row.

@@ -118,7 +118,7 @@ create index on shift_requests (shift_id);
 create index on shift_requests (target_shift_id);
 create index on shift_requests (facility_id, decided_at);
 create index on shift_requests (facility_id, "to") where type = 'time_off';
-create index on shift_requests (facility_id, (shift_summary ->> 'start')) where sick;
+create index on shift_requests (facility_id, (shift_summary ->> 'start')) where type = 'drop';
 create index on shift_requests (facility_id) where status = 'pending';
 
 -- Absences without their notes, which colleagues must not see.

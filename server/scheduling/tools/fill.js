@@ -31,20 +31,6 @@ export const runFillWorker = ({ facility, openShifts, workloads }) =>
     return proposal;
   });
 
-/** Marks people absent for the shifts that they dropped, which a fill would otherwise give back. */
-const addDropAbsences = async (context, workloads, openShifts) => {
-  const drops = await queryTable(context, 'shiftRequests')
-    .where({ type: 'drop', status: 'approved', sick: false })
-    .whereRaw('shift_id = any(?)', [openShifts.map(({ id }) => id)]);
-  for (const { requesterId, shiftSummary } of drops) {
-    workloads.get(requesterId)?.absences.push({
-      code: 'dropped',
-      startMs: Date.parse(shiftSummary.start),
-      endMs: Date.parse(shiftSummary.end),
-    });
-  }
-};
-
 /** Proposes assignees for the department's open shifts that have not started. Writes nothing. */
 export const previewFill = async (context, range) => {
   assertDateSpan(range, MAX_TOOL_RANGE_DAYS);
@@ -60,7 +46,6 @@ export const previewFill = async (context, range) => {
     .where(pick(range, 'departmentId'))
     .pluck('user_id');
   const workloads = await loadWorkloads(context, getSpan(openShifts), memberIds);
-  await addDropAbsences(context, workloads, openShifts);
   const proposal = await runFillWorker({ facility: context.facility, openShifts, workloads });
 
   const shiftsById = keyBy(openShifts, 'id');

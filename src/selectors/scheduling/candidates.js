@@ -10,9 +10,7 @@ import { selectActiveShifts } from './shifts.js';
 export const selectStoredWorkloads = createSelector(
   [selectFacility, selectUsers, selectActiveShifts, selectTimeOff, selectRequests],
   (facility, users, shifts, timeOff, requests) => {
-    const sickReports = requests.filter(
-      ({ sick, status }) => sick && ['pending', 'approved'].includes(status)
-    );
-    return createWorkloads({ facility, users, shifts, timeOff, sickReports });
+    const drops = requests.filter(({ type }) => type === 'drop');
+    return createWorkloads({ facility, users, shifts, timeOff, drops });
   }
 );

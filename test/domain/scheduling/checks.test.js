@@ -12,10 +12,10 @@ import { buildShift, FACILITY, USER } from './support.js';
 
 const checkShift = (
   shift,
-  { user, shifts = [], timeOff = [], facility = FACILITY, sickReports } = {}
+  { user, shifts = [], timeOff = [], facility = FACILITY, drops } = {}
 ) => {
   const users = [{ ...USER, ...user }];
-  const workloads = createWorkloads({ facility, users, shifts, timeOff, sickReports });
+  const workloads = createWorkloads({ facility, users, shifts, timeOff, drops });
   return checkAssignment(workloads.get(USER.id), toSlot(shift, facility));
 };
 
@@ -109,8 +109,10 @@ test('pending time off is a warning', () => {
 });
 
 test('sickness warns for the rest of that day', () => {
-  const sickReports = [{ requesterId: USER.id, shiftSummary: buildShift('2027-10-04') }];
-  const { warnings } = checkShift(buildShift('2027-10-04', '15:00-23:00'), { sickReports });
+  const drops = [
+    { requesterId: USER.id, sick: true, status: 'pending', shiftSummary: buildShift('2027-10-04') },
+  ];
+  const { warnings } = checkShift(buildShift('2027-10-04', '15:00-23:00'), { drops });
   assert.deepEqual(warnings, [{ code: 'reported_sick' }]);
 });
 

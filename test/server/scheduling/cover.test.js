@@ -17,6 +17,27 @@ test('an approved drop opens the shift', async () => {
   assert.equal((await getShift(shift)).status, 'open');
 });
 
+const addDroppedShift = async ({ manager, ana, addShift, getShift }) => {
+  const shift = await addShift(ana, '2027-10-04');
+  await runAction(manager, 'approve', await postRequest(ana, 'drop', shift));
+  return getShift(shift);
+};
+
+test('a dropped shift is not offered to the person who dropped it', async () => {
+  const rota = await createRota(server);
+  const { id, version } = await addDroppedShift(rota);
+  await rota.manager.post(`/shifts/${id}/offer`, { version });
+  const hasOffer = async client => (await listNotices(client)).some(({ kind }) => kind === 'offer');
+  assert.deepEqual([await hasOffer(rota.ana), await hasOffer(rota.ben)], [false, true]);
+});
+
+test('the person who dropped a shift can pick it up again', async () => {
+  const rota = await createRota(server);
+  const shift = await addDroppedShift(rota);
+  await runAction(rota.manager, 'approve', await postRequest(rota.ana, 'pickup', shift));
+  assert.equal((await rota.getShift(shift)).assigneeId, rota.ana.id);
+});
+
 test('of two pickups approved at once, one succeeds and the other is closed', async () => {
   const { manager, ana, ben, addShift, getShift, getRequest } = await createRota(server);
   const shift = await addShift(null, '2027-10-04');
