@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectRefusedMessageCount, selectUnsentMessages } from './chat/index.js';
+import { selectHasRefusedMessage, selectUnsentMessages } from './chat/index.js';
 import { selectOwnQueueItems, selectQueueItems } from './queue.js';
 import { selectAccountId } from './session.js';
 
@@ -25,7 +25,7 @@ export const selectAttentionCount = state =>
 export const selectSyncStatus = state => {
   const { socketStatus, pullStatus } = state.runtime;
   if (selectAttentionCount(state) > 0 || selectHasUnreadableState(state)) return 'attention';
-  if (selectRefusedMessageCount(state) > 0) return 'attention';
+  if (selectHasRefusedMessage(state)) return 'attention';
   if (selectOwnUnsentCount(state) > 0) return 'unsent';
   if (socketStatus === 'closed') return 'offline';
   if (pullStatus === 'failed') return 'failed';

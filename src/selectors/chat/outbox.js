@@ -19,8 +19,11 @@ const selectOwnOutboxItems = createSelector(
   (items, accountId) => items.filter(item => item.accountId === accountId)
 );
 
-export const selectRefusedMessageCount = state =>
-  selectOwnOutboxItems(state).filter(item => item.error).length;
+export const selectHasRefusedMessage = state =>
+  selectOwnOutboxItems(state).some(item => item.error);
+
+export const selectWaitingMessageCount = state =>
+  selectOwnOutboxItems(state).filter(item => !item.ack && !item.error).length;
 
 /** The signed-in person's outbox items for a room that its history does not show yet. */
 export const selectPendingMessages = createSelector(

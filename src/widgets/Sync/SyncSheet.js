@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useFormats } from '../../hooks/index.js';
 import { syncRequested } from '../../reducers/index.js';
-import { selectRefusedMessageCount } from '../../selectors/chat/index.js';
+import { selectHasRefusedMessage, selectWaitingMessageCount } from '../../selectors/chat/index.js';
 import {
   selectHasUnreadableState,
   selectIsOffline,
@@ -26,13 +26,12 @@ export const SyncSheet = ({ onClose }) => {
   const status = useSelector(selectSyncStatus);
   const isOffline = useSelector(selectIsOffline);
   const hasUnreadableState = useSelector(selectHasUnreadableState);
-  const refusedMessageCount = useSelector(selectRefusedMessageCount);
+  const hasRefusedMessage = useSelector(selectHasRefusedMessage);
   const lastSyncedAt = useSelector(selectLastSyncedAt);
   const items = useSelector(selectOwnQueueItems);
   const ownCount = useSelector(selectOwnUnsentCount);
   const othersCount = useSelector(selectUnsentWork).length - ownCount;
-  const unsentItemCount = items.filter(item => item.status !== 'conflict').length;
-  const waitingMessageCount = ownCount - unsentItemCount - refusedMessageCount;
+  const messageCount = useSelector(selectWaitingMessageCount);
 
   return (
     <Sheet
@@ -48,7 +47,7 @@ export const SyncSheet = ({ onClose }) => {
       }
     >
       {hasUnreadableState && <Banner tone="danger" message={t('errors.storage_unreadable')} />}
-      {refusedMessageCount > 0 && <Banner tone="danger" message={t('chat.refusedNotice')} />}
+      {hasRefusedMessage && <Banner tone="danger" message={t('chat.refusedNotice')} />}
       {isOffline && (
         <Banner
           tone="caution"
@@ -65,11 +64,11 @@ export const SyncSheet = ({ onClose }) => {
       {items.map(item => (
         <QueueItemCard key={item.id} item={item} />
       ))}
-      {waitingMessageCount > 0 && (
+      {messageCount > 0 && (
         <Banner
           tone="neutral"
           icon="message-square"
-          message={t('sync.unsentMessages', { count: waitingMessageCount })}
+          message={t('sync.unsentMessages', { count: messageCount })}
         />
       )}
       {othersCount > 0 && (

@@ -4,7 +4,7 @@ import { signOut } from '../../../src/actions/index.js';
 import { outboxItemRetried } from '../../../src/reducers/index.js';
 import {
   selectDraft,
-  selectRefusedMessageCount,
+  selectHasRefusedMessage,
   selectOutboxItems,
   selectPendingMessages,
   selectUndeliverableItems,
@@ -89,7 +89,7 @@ describe('uploads', () => {
     await phone.sendFile();
     const retryReason = await waitUntil(() => phone.select(selectOutboxItems)[0].retryReason);
     expect(retryReason.code).toBe('storage_unavailable');
-    expect(phone.select(selectRefusedMessageCount)).toBe(0);
+    expect(phone.select(selectHasRefusedMessage)).toBe(false);
   });
 
   test('a stalled upload is sent after a restart', async () => {
@@ -131,7 +131,7 @@ describe('uploads', () => {
     await phone.sendText('Next');
     await phone.waitForSeq(1);
     expect(phone.select(selectOutboxItems)).toMatchObject([{ error: { code: 'photo_damaged' } }]);
-    expect(phone.select(selectRefusedMessageCount)).toBe(1);
+    expect(phone.select(selectHasRefusedMessage)).toBe(true);
   });
 
   test('a refused file can be retried', async () => {
